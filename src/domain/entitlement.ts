@@ -1,0 +1,29 @@
+import type { Timestamp } from './calendarDate';
+
+export const PRODUCT_TYPES = ['yearly', 'lifetime', 'none'] as const;
+export type ProductType = (typeof PRODUCT_TYPES)[number];
+
+/** The store's last successful answer. */
+export interface Entitlement {
+  isPlus: boolean;
+  productType: ProductType;
+  expiresAt: Timestamp | null;
+  willAutoRenew: boolean;
+  /** Null until the store has answered once. */
+  checkedAt: Timestamp | null;
+}
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  isPlus: false,
+  productType: 'none',
+  expiresAt: null,
+  willAutoRenew: false,
+  checkedAt: null,
+};
+
+/** A renewing subscription stays active past `expiresAt`: it can renew while the app is closed. */
+export function isPlusActive(entitlement: Entitlement, now: Date): boolean {
+  const { isPlus, expiresAt, willAutoRenew } = entitlement;
+  const hasExpired = !willAutoRenew && expiresAt !== null && new Date(expiresAt) <= now;
+  return isPlus && !hasExpired;
+}

@@ -1,0 +1,55 @@
+import type { CalendarDate } from './calendarDate';
+
+export type DateViolationCode =
+  'dateBeforeBirth' | 'dateInFuture' | 'looseDateAfterLostDate' | 'birthDateAfterToothDate';
+
+export type AmountErrorCode =
+  | 'amountRequired'
+  | 'amountNegative'
+  | 'amountInvalid'
+  | 'amountTooPrecise'
+  | 'amountTooLarge'
+  | 'amountCurrencyMismatch';
+
+type PlainErrorCode =
+  | AmountErrorCode
+  | 'nameRequired'
+  | 'nameTooLong'
+  | 'dateRequired'
+  | 'storyTooLong'
+  | 'presentTextTooLong'
+  | 'invalidToothState'
+  | 'targetToothOccupied'
+  | 'recordNotFound'
+  | 'childReadOnly'
+  | 'plusRequired'
+  | 'photoUnreadable'
+  | 'storageFull'
+  | 'unexpected';
+
+/** The serializable cause of a failure. Each `code` has a message under `errors` in the locales. */
+export type ErrorDetails =
+  { code: DateViolationCode; conflictingDate: CalendarDate } | { code: PlainErrorCode };
+
+/** A failure whose cause the app can name to the user. */
+export class AppError extends Error {
+  readonly details: ErrorDetails;
+
+  constructor(details: ErrorDetails, options?: ErrorOptions) {
+    super(`Operation refused: ${JSON.stringify(details)}`, options);
+    this.details = details;
+  }
+}
+
+/** Throws the result of a `validate…` function unless it is null. */
+export function assertValid(violation: ErrorDetails | null): void {
+  if (violation) throw new AppError(violation);
+}
+
+// SQLite, Android and iOS report a full disk only in the text of the error.
+const STORAGE_FULL_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|no space left|(enough|out of) space/i;
+
+export function toErrorDetails(error: unknown): ErrorDetails {
+  if (error instanceof AppError) return error.details;
+  return { code: STORAGE_FULL_PATTERN.test(String(error)) ? 'storageFull' : 'unexpected' };
+}

@@ -1,0 +1,26 @@
+import type { Timestamp } from './calendarDate';
+import type { Language } from './language';
+import type { ToothCharacter } from './settings';
+
+export const KEEPSAKE_KINDS = ['letter', 'certificate', 'book'] as const;
+export type KeepsakeKind = (typeof KEEPSAKE_KINDS)[number];
+
+/** What a letter needs to reopen as it was written, whatever the settings are by then. */
+export interface SavedLetter {
+  body: string;
+  language: Language;
+  toothCharacter: ToothCharacter;
+}
+
+export interface KeepsakeDoc {
+  id: string;
+  childId: string;
+  toothId: string | null;
+  kind: KeepsakeKind;
+  templateId: string;
+  createdAt: Timestamp;
+  /** Relative to the document directory. */
+  pdfUri: string | null;
+  /** Null unless `kind` is `letter`. */
+  letter: SavedLetter | null;
+}
