@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+
+import type { Child, ChildProfile } from '@/domain/child';
+import { AppError } from '@/domain/errors';
+
+import type { Session } from './database';
+import { childrenTable } from './schema';
+
+export async function listChildren(session: Session): Promise<Child[]> {
+  return session.select().from(childrenTable).orderBy(childrenTable.sortOrder, childrenTable.id);
+}
+
+export async function getChild(session: Session, childId: string): Promise<Child> {
+  const [child] = await session.select().from(childrenTable).where(eq(childrenTable.id, childId));
+  if (!child) throw new AppError({ code: 'recordNotFound' });
+  return child;
+}
+
+export async function insertChild(session: Session, child: Child): Promise<void> {
+  await session.insert(childrenTable).values(child);
+}
+
+export async function updateChild(
+  session: Session,
+  childId: string,
+  profile: ChildProfile,
+): Promise<void> {
+  await session.update(childrenTable).set(profile).where(eq(childrenTable.id, childId));
+}
+
+/** Deletes the child and, by cascade, every row that belongs to it. */
+export async function deleteChild(session: Session, childId: string): Promise<void> {
+  await session.delete(childrenTable).where(eq(childrenTable.id, childId));
+}

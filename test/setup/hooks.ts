@@ -1,0 +1,6 @@
+import { deleteTemporaryDirectories } from '../temporaryDirectory';
+import { setTimeZone } from '../timeZone';
+
+beforeEach(() => setTimeZone('UTC'));
+
+afterAll(deleteTemporaryDirectories);
