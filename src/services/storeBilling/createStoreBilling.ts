@@ -1,0 +1,103 @@
+import type { Entitlement } from '@/domain/entitlement';
+
+import type { StoreClient, StorePurchase } from '../../../modules/store-billing/storeClient';
+import { type Billing, BillingError, type BillingResult, type ProductId } from '../billing';
+import type { Clock } from '../clock';
+import { getFailureReason, throwBillingError } from './storeErrors';
+import { type ProductOffer, selectOffers, STORE_PRODUCT_IDS } from './storeProducts';
+import { needsAcknowledgement, toEntitlement } from './storePurchases';
+
+const STORE_TIMEOUT_MS = 10_000;
+
+const MANAGEMENT_URLS: Record<StoreClient['storeName'], Record<ProductId, string>> = {
+  appStore: {
+    yearly: 'https://apps.apple.com/account/subscriptions',
+    lifetime: 'https://reportaproblem.apple.com',
+  },
+  playStore: {
+    yearly: 'https://play.google.com/store/account/subscriptions',
+    lifetime: 'https://play.google.com/store/account/orderhistory',
+  },
+};
+
+/** For queries only: a call that shows a sheet waits for a person, so it has no timeout. */
+function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new BillingError('OFFLINE')), STORE_TIMEOUT_MS);
+    query.finally(() => clearTimeout(timer)).then(resolve, reject);
+  });
+}
+
+/** Makes every billing decision for both stores; `client` only forwards calls. */
+export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
+  let purchaseCount = 0;
+
+  async function queryOffers(): Promise<ProductOffer[]> {
+    const { yearly, lifetime } = STORE_PRODUCT_IDS;
+    return selectOffers(await applyTimeout(client.queryProducts(yearly, lifetime)));
+  }
+
+  /** Does not wait: the buyer has paid, and the next query repeats a failed acknowledgement. */
+  function acknowledgePurchases(purchases: StorePurchase[]): void {
+    for (const { token, productId } of purchases.filter(needsAcknowledgement)) {
+      client
+        .acknowledgePurchase(token)
+        .catch((error: unknown) => console.warn(`Acknowledging ${productId} failed`, error));
+    }
+  }
+
+  async function queryEntitlement(): Promise<Entitlement> {
+    const initialPurchaseCount = purchaseCount;
+    const purchases = await applyTimeout(client.queryPurchases());
+    // A response that predates a purchase would revoke it.
+    if (purchaseCount !== initialPurchaseCount) return queryEntitlement();
+    acknowledgePurchases(purchases);
+    return toEntitlement(purchases, clock.getNow());
+  }
+
+  async function queryProducts() {
+    const offers = await queryOffers();
+    if (offers.length === 0) throw new BillingError('DECLINED');
+    return offers.map(({ product }) => product);
+  }
+
+  async function purchaseProduct(productId: ProductId): Promise<BillingResult> {
+    const offer = (await queryOffers()).find(({ product }) => product.id === productId);
+    if (!offer) throw new BillingError('DECLINED');
+
+    const purchases = await client.launchPurchase(STORE_PRODUCT_IDS[productId], offer.offerToken);
+    if (purchases.every(({ state }) => state === 'pending')) return { status: 'pending' };
+    purchaseCount += 1;
+    acknowledgePurchases(purchases);
+    const entitlement = toEntitlement(purchases, clock.getNow());
+    if (!entitlement.isPlus) throw new BillingError('DECLINED');
+    return { status: 'completed', entitlement };
+  }
+
+  async function restorePurchases(): Promise<BillingResult> {
+    // Both stores answer `queryPurchases` from a cache, so this call is what detects no network.
+    await queryOffers();
+    await client.syncPurchases?.();
+    return { status: 'completed', entitlement: await queryEntitlement() };
+  }
+
+  /** Both stores report some ordinary outcomes of a sheet as errors. */
+  async function recoverFromSheetError(error: unknown): Promise<BillingResult> {
+    const reason = getFailureReason(error);
+    if (reason === 'cancelled') return { status: 'cancelled' };
+    if (reason !== 'alreadyOwned') throw error;
+    const entitlement = await queryEntitlement();
+    // Play also counts a purchase that is still pending as owned.
+    return entitlement.isPlus ? { status: 'completed', entitlement } : { status: 'pending' };
+  }
+
+  return {
+    getProducts: () => queryProducts().catch(throwBillingError),
+    purchase: (productId) =>
+      purchaseProduct(productId).catch(recoverFromSheetError).catch(throwBillingError),
+    restore: () => restorePurchases().catch(recoverFromSheetError).catch(throwBillingError),
+    getEntitlement: () => queryEntitlement().catch(throwBillingError),
+    subscribe: (onPurchasesUpdated) => client.addListener('onPurchasesUpdated', onPurchasesUpdated),
+    getManagementUrl: (productId) => MANAGEMENT_URLS[client.storeName][productId],
+  };
+}

@@ -1,0 +1,26 @@
+import { BillingError } from '../billing';
+
+type FailureReason = 'cancelled' | 'alreadyOwned' | 'offline' | 'declined';
+
+const FAILURE_REASONS: Record<string, FailureReason> = {
+  STOREKIT_userCancelled: 'cancelled',
+  STOREKIT_networkError: 'offline',
+  'PLAY_-3': 'offline', // SERVICE_TIMEOUT
+  'PLAY_-1': 'offline', // SERVICE_DISCONNECTED
+  PLAY_1: 'cancelled', // USER_CANCELED
+  PLAY_2: 'offline', // SERVICE_UNAVAILABLE
+  PLAY_7: 'alreadyOwned', // ITEM_ALREADY_OWNED
+  PLAY_12: 'offline', // NETWORK_ERROR
+};
+
+/** Classifies a rejection of `StoreClient` by its `code`. */
+export function getFailureReason(error: unknown): FailureReason {
+  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  return FAILURE_REASONS[code] ?? 'declined';
+}
+
+export function throwBillingError(error: unknown): never {
+  if (error instanceof BillingError) throw error;
+  const code = getFailureReason(error) === 'offline' ? 'OFFLINE' : 'DECLINED';
+  throw new BillingError(code, { cause: error });
+}

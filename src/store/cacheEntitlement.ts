@@ -1,0 +1,23 @@
+import { saveEntitlement } from '@/db/entitlementRepository';
+import { updateSettings } from '@/db/settingsRepository';
+import { type Entitlement, isPlusActive } from '@/domain/entitlement';
+
+import { entitlementLoaded } from './entitlementSlice';
+import type { StoreContext } from './storeContext';
+import { writeWithSettings } from './writeWithSettings';
+
+/** Applies a successful answer of the store, and saves it for launches without a network. */
+export async function cacheEntitlement(
+  context: StoreContext,
+  entitlement: Entitlement,
+): Promise<void> {
+  // The slice is updated first, so that a full disk cannot withhold what was paid for.
+  context.dispatch(entitlementLoaded(entitlement));
+  await writeWithSettings(context, async (session) => {
+    await saveEntitlement(session, entitlement);
+    // Each lapse allows a new choice of the editable child.
+    if (isPlusActive(entitlement, context.services.clock.getNow())) {
+      await updateSettings(session, { freeChildId: null });
+    }
+  });
+}
