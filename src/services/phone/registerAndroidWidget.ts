@@ -1,0 +1,6 @@
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
+
+/** Call it at the top level of an entry point: Android runs the task without mounting the app. */
+export function registerAndroidWidget(): void {
+  registerWidgetTaskHandler(async () => {});
+}
