@@ -1,4 +1,5 @@
-import { addDays, addYears } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
 
 import type { ProductType } from '@/domain/entitlement';
 import type { Billing } from '@/services/billing';
