@@ -1,16 +1,19 @@
 import type { Clock } from '@/services/clock';
 import {
   createPressEmitter,
+  type NotificationContent,
   type NotificationPermission,
   type Notifier,
   type PendingNotification,
 } from '@/services/notifier';
 
+type FakeNotification = PendingNotification & NotificationContent;
+
 export interface FakeNotifier extends Notifier {
   /** Returns the notifications whose `fireAt` the clock has not reached. */
-  getScheduledNotifications(): PendingNotification[];
+  getScheduledNotifications(): FakeNotification[];
   /** Returns the notifications whose `fireAt` the clock has reached. */
-  getFiredNotifications(): PendingNotification[];
+  getFiredNotifications(): FakeNotification[];
   getPermissionRequestCount(): number;
   /** Sets the user's answer to the prompt. The default is `granted`. */
   setPromptResult(result: NotificationPermission): void;
@@ -24,15 +27,20 @@ export interface FakeNotifier extends Notifier {
 /** Starts with an undecided permission. Advancing `clock` fires the notifications. */
 export function createFakeNotifier(clock: Clock): FakeNotifier {
   const { emitPress, subscribeToPresses } = createPressEmitter();
-  let notifications: PendingNotification[] = [];
+  let notifications: FakeNotification[] = [];
   let currentPermission: NotificationPermission | null = null;
   let promptResult: NotificationPermission = 'granted';
   let scheduleError: Error | null = null;
   let permissionRequestCount = 0;
-  let scheduleCount = 0;
 
   const isPast = (fireAt: string) => new Date(fireAt) <= clock.getNow();
   const getScheduledNotifications = () => notifications.filter(({ fireAt }) => !isPast(fireAt));
+
+  function removePendingNotification(removedId: string) {
+    notifications = notifications.filter(
+      ({ osNotificationId, fireAt }) => osNotificationId !== removedId || isPast(fireAt),
+    );
+  }
 
   return {
     async permission() {
@@ -41,19 +49,15 @@ export function createFakeNotifier(clock: Clock): FakeNotifier {
       return currentPermission;
     },
     hasPermission: async () => currentPermission === 'granted',
-    async schedule(toothId, fireAt, { title, body }) {
+    async schedule(toothId, fireAt, content) {
       if (scheduleError) throw scheduleError;
       if (isPast(fireAt)) throw new Error(`fireAt ${fireAt} is not in the future`);
-      scheduleCount += 1;
-      const osNotificationId = `notification-${scheduleCount}`;
-      notifications.push({ osNotificationId, toothId, fireAt, title, body });
+      const osNotificationId = `notification-${toothId}`;
+      removePendingNotification(osNotificationId);
+      notifications.push({ osNotificationId, toothId, fireAt, ...content });
       return osNotificationId;
     },
-    async cancel(cancelledId) {
-      notifications = notifications.filter(
-        ({ osNotificationId, fireAt }) => osNotificationId !== cancelledId || isPast(fireAt),
-      );
-    },
+    cancel: async (osNotificationId) => removePendingNotification(osNotificationId),
     listPendingNotifications: async () => getScheduledNotifications(),
     subscribeToPresses,
 

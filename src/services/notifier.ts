@@ -5,16 +5,18 @@ export type NotificationPermission = 'granted' | 'denied';
 export interface NotificationContent {
   title: string;
   body: string;
+  /** The category that Android lists in the app's notification settings. */
+  channelName: string;
 }
 
 /** A notification that the OS holds and has not delivered yet. */
-export interface PendingNotification extends NotificationContent {
+export interface PendingNotification {
   osNotificationId: string;
   toothId: string;
   fireAt: Timestamp;
 }
 
-export type PressListener = (toothId: string) => void;
+type PressListener = (toothId: string) => void;
 
 /** Local notifications. */
 export interface Notifier {
@@ -22,7 +24,10 @@ export interface Notifier {
   permission(): Promise<NotificationPermission>;
   /** Reads the permission without a prompt. */
   hasPermission(): Promise<boolean>;
-  /** Returns the `osNotificationId`. Rejects when `fireAt` is not in the future. */
+  /**
+   * Replaces the pending notification of `toothId`, if any, and returns the `osNotificationId`.
+   * Rejects when `fireAt` is not in the future.
+   */
   schedule(toothId: string, fireAt: Timestamp, content: NotificationContent): Promise<string>;
   cancel(osNotificationId: string): Promise<void>;
   listPendingNotifications(): Promise<PendingNotification[]>;

@@ -11,71 +11,106 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import { createPressEmitter, type Notifier } from '../notifier';
+import { COLORS } from '@/theme/colors';
+
+import { createPressEmitter, type Notifier, type PendingNotification } from '../notifier';
 
 const CHANNEL_ID = 'tooth-night';
-const SMALL_ICON = 'notification_icon';
 
-function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
-  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+const ANDROID_OPTIONS = {
+  channelId: CHANNEL_ID,
+  smallIcon: 'notification_icon',
+  color: COLORS.light.accent,
+  // Without `pressAction`, a press does not open the app.
+  pressAction: { id: 'default' },
+};
+
+async function canDisplay({ authorizationStatus }: NotificationSettings): Promise<boolean> {
+  if (authorizationStatus < AuthorizationStatus.AUTHORIZED) return false;
+  return !(await notifee.isChannelBlocked(CHANNEL_ID));
 }
 
-function readData(notification: Notification | undefined, key: 'toothId' | 'fireAt'): string {
-  const value = notification?.data?.[key];
-  return typeof value === 'string' ? value : '';
+/** Notifee silently drops an exact alarm that is not permitted, which is Android 14's default. */
+async function getAlarmType(): Promise<AlarmType> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm === AndroidNotificationSetting.ENABLED
+    ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+    : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
-export function createPhoneNotifier(): Notifier {
+/** A notification's `id` is its tooth's id, so that scheduling it again replaces it. */
+function parseNotification({ id = '', data }: Notification): PendingNotification {
+  const fireAt = typeof data?.fireAt === 'string' ? data.fireAt : '';
+  return { osNotificationId: id, toothId: id, fireAt };
+}
+
+function createPressSubscriber(): Notifier['subscribeToPresses'] {
   const { emitPress, subscribeToPresses } = createPressEmitter();
+  const handledKeys = new Set<string>();
+
+  function handlePress(notification: Notification | undefined) {
+    if (!notification) return;
+    const { toothId, fireAt } = parseNotification(notification);
+    // Android can report one press both as an event and as the initial notification.
+    const key = `${toothId}/${fireAt}`;
+    if (handledKeys.has(key)) return;
+    handledKeys.add(key);
+    emitPress(toothId);
+  }
 
   function handleEvent({ type, detail }: Event) {
-    if (type === EventType.PRESS) emitPress(readData(detail.notification, 'toothId'));
+    if (type === EventType.PRESS) handlePress(detail.notification);
   }
+
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(async (event) => handleEvent(event));
 
+  return (listener) => {
+    // On iOS, the press that launches the app arrives as a foreground event.
+    if (Platform.OS === 'android') {
+      void notifee.getInitialNotification().then((initial) => handlePress(initial?.notification));
+    }
+    return subscribeToPresses(listener);
+  };
+}
+
+/** Registers Notifee's event handlers, so an entry point must call it at its top level. */
+export function createPhoneNotifier(): Notifier {
   return {
-    permission: async () =>
-      isAuthorized(await notifee.requestPermission()) ? 'granted' : 'denied',
-    hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
-    async schedule(toothId, fireAt, { title, body }) {
-      const { android } = await notifee.getNotificationSettings();
+    async permission() {
+      return (await canDisplay(await notifee.requestPermission())) ? 'granted' : 'denied';
+    },
+    async hasPermission() {
+      return canDisplay(await notifee.getNotificationSettings());
+    },
+    async schedule(toothId, fireAt, { title, body, channelName }) {
       await notifee.createChannel({
         id: CHANNEL_ID,
-        name: title,
-        sound: 'default',
+        name: channelName,
         importance: AndroidImportance.HIGH,
+        sound: 'default',
       });
-      const type =
-        android.alarm === AndroidNotificationSetting.ENABLED
-          ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-          : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
       return notifee.createTriggerNotification(
         {
+          id: toothId,
           title,
           body,
-          data: { toothId, fireAt },
-          android: { channelId: CHANNEL_ID, smallIcon: SMALL_ICON, pressAction: { id: 'default' } },
+          data: { fireAt },
+          android: ANDROID_OPTIONS,
           ios: { sound: 'default' },
         },
         {
           type: TriggerType.TIMESTAMP,
           timestamp: Date.parse(fireAt),
-          ...(Platform.OS === 'android' && { alarmManager: { type } }),
+          alarmManager: { type: await getAlarmType() },
         },
       );
     },
     cancel: (osNotificationId) => notifee.cancelTriggerNotification(osNotificationId),
     async listPendingNotifications() {
       const entries = await notifee.getTriggerNotifications();
-      return entries.map(({ notification }) => ({
-        osNotificationId: notification.id ?? '',
-        toothId: readData(notification, 'toothId'),
-        fireAt: readData(notification, 'fireAt'),
-        title: notification.title ?? '',
-        body: notification.body ?? '',
-      }));
+      return entries.map(({ notification }) => parseNotification(notification));
     },
-    subscribeToPresses,
+    subscribeToPresses: createPressSubscriber(),
   };
 }
