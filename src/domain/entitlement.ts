@@ -8,6 +8,7 @@ export interface Entitlement {
   isPlus: boolean;
   productType: ProductType;
   expiresAt: Timestamp | null;
+  /** Whether Yearly renews. It can be true with Lifetime, whose purchase does not cancel Yearly. */
   willAutoRenew: boolean;
   /** Null until the store has answered once. */
   checkedAt: Timestamp | null;
@@ -26,4 +27,8 @@ export function isPlusActive(entitlement: Entitlement, now: Date): boolean {
   const { isPlus, expiresAt, willAutoRenew } = entitlement;
   const hasExpired = !willAutoRenew && expiresAt !== null && new Date(expiresAt) <= now;
   return isPlus && !hasExpired;
+}
+
+export function getActiveProductType(entitlement: Entitlement, now: Date): ProductType {
+  return isPlusActive(entitlement, now) ? entitlement.productType : 'none';
 }

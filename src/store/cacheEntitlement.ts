@@ -11,7 +11,6 @@ export async function cacheEntitlement(
   context: StoreContext,
   entitlement: Entitlement,
 ): Promise<void> {
-  // The slice is updated first, so that a full disk cannot withhold what was paid for.
   context.dispatch(entitlementLoaded(entitlement));
   await writeWithSettings(context, async (session) => {
     await saveEntitlement(session, entitlement);
@@ -19,5 +18,8 @@ export async function cacheEntitlement(
     if (isPlusActive(entitlement, context.services.clock.getNow())) {
       await updateSettings(session, { freeChildId: null });
     }
+  }).catch((error: unknown) => {
+    // A full disk must not fail a paid purchase. The next refresh saves the entitlement again.
+    console.warn('Saving the entitlement failed', error);
   });
 }

@@ -30,7 +30,7 @@ function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
 
 /** Makes every billing decision for both stores; `client` only forwards calls. */
 export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
-  let purchaseCount = 0;
+  let knownPurchases: StorePurchase[] = [];
 
   async function queryOffers(): Promise<ProductOffer[]> {
     const { yearly, lifetime } = STORE_PRODUCT_IDS;
@@ -47,10 +47,11 @@ export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
   }
 
   async function queryEntitlement(): Promise<Entitlement> {
-    const initialPurchaseCount = purchaseCount;
+    const purchasesBeforeQuery = knownPurchases;
     const purchases = await applyTimeout(client.queryPurchases());
     // A response that predates a purchase would revoke it.
-    if (purchaseCount !== initialPurchaseCount) return queryEntitlement();
+    if (knownPurchases !== purchasesBeforeQuery) return queryEntitlement();
+    knownPurchases = purchases;
     acknowledgePurchases(purchases);
     return toEntitlement(purchases, clock.getNow());
   }
@@ -67,11 +68,10 @@ export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
 
     const purchases = await client.launchPurchase(STORE_PRODUCT_IDS[productId], offer.offerToken);
     if (purchases.every(({ state }) => state === 'pending')) return { status: 'pending' };
-    purchaseCount += 1;
+    if (!purchases.some(({ state }) => state === 'purchased')) throw new BillingError('DECLINED');
+    knownPurchases = [...purchases, ...knownPurchases];
     acknowledgePurchases(purchases);
-    const entitlement = toEntitlement(purchases, clock.getNow());
-    if (!entitlement.isPlus) throw new BillingError('DECLINED');
-    return { status: 'completed', entitlement };
+    return { status: 'completed', entitlement: toEntitlement(knownPurchases, clock.getNow()) };
   }
 
   async function restorePurchases(): Promise<BillingResult> {

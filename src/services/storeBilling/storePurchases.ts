@@ -14,20 +14,17 @@ function findOwnedPurchase(purchases: StorePurchase[], id: ProductId): StorePurc
   );
 }
 
-/** Lifetime takes precedence, because buying it does not cancel Yearly. */
 export function toEntitlement(purchases: StorePurchase[], now: Date): Entitlement {
-  const freeEntitlement = { ...FREE_ENTITLEMENT, checkedAt: now.toISOString() };
-  if (findOwnedPurchase(purchases, 'lifetime')) {
-    return { ...freeEntitlement, isPlus: true, productType: 'lifetime' };
-  }
+  const checkedAt = now.toISOString();
   const subscription = findOwnedPurchase(purchases, 'yearly');
-  if (!subscription) return freeEntitlement;
-  return {
-    ...freeEntitlement,
-    isPlus: true,
-    productType: 'yearly',
-    expiresAt: subscription.expiresAtMs ? new Date(subscription.expiresAtMs).toISOString() : null,
-    // An unknown renewal state must not end Plus at `expiresAt`.
-    willAutoRenew: subscription.willAutoRenew ?? true,
-  };
+  // An unknown renewal state must not end Plus at `expiresAt`.
+  const willAutoRenew = subscription ? (subscription.willAutoRenew ?? true) : false;
+
+  if (findOwnedPurchase(purchases, 'lifetime')) {
+    return { isPlus: true, productType: 'lifetime', expiresAt: null, willAutoRenew, checkedAt };
+  }
+  if (!subscription) return { ...FREE_ENTITLEMENT, checkedAt };
+  const { expiresAtMs } = subscription;
+  const expiresAt = expiresAtMs ? new Date(expiresAtMs).toISOString() : null;
+  return { isPlus: true, productType: 'yearly', expiresAt, willAutoRenew, checkedAt };
 }
