@@ -57,7 +57,7 @@ function listProducts(isEligibleForIntroOffer: boolean): StoreProduct[] {
   ];
 }
 
-function createStoreError(code: string): Error {
+export function createStoreError(code: string): Error {
   return Object.assign(new Error(`The fake store failed with ${code}`), { code });
 }
 

@@ -5,7 +5,6 @@ type FailureReason = 'cancelled' | 'alreadyOwned' | 'offline' | 'declined';
 const FAILURE_REASONS: Record<string, FailureReason> = {
   STOREKIT_userCancelled: 'cancelled',
   STOREKIT_networkError: 'offline',
-  'PLAY_-3': 'offline', // SERVICE_TIMEOUT
   'PLAY_-1': 'offline', // SERVICE_DISCONNECTED
   PLAY_1: 'cancelled', // USER_CANCELED
   PLAY_2: 'offline', // SERVICE_UNAVAILABLE
