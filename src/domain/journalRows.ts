@@ -1,0 +1,34 @@
+import type { Child } from './child';
+import type { FairyGift } from './gift';
+import type { KeepsakeDoc } from './keepsakeDoc';
+import type { Photo } from './photo';
+import type { Settings } from './settings';
+import { countLostTeeth, type Tooth } from './tooth';
+
+/** The rows that belong to the family, unlike reminders and the entitlement, which are a phone's. */
+export interface JournalRows {
+  children: Child[];
+  teeth: Tooth[];
+  photos: Photo[];
+  gifts: FairyGift[];
+  keepsakeDocs: KeepsakeDoc[];
+  settings: Settings;
+}
+
+export interface ChildSummary {
+  child: Child;
+  lostToothCount: number;
+  photoCount: number;
+}
+
+export function summarizeChildren({ children, teeth, photos }: JournalRows): ChildSummary[] {
+  return children.map((child) => {
+    const childTeeth = teeth.filter((tooth) => tooth.childId === child.id);
+    const toothIds = new Set(childTeeth.map((tooth) => tooth.id));
+    return {
+      child,
+      lostToothCount: countLostTeeth(childTeeth),
+      photoCount: photos.filter((photo) => toothIds.has(photo.toothId)).length,
+    };
+  });
+}
