@@ -11,9 +11,12 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { escapeHtml } from '@/domain/escapeHtml';
 import { COLORS } from '@/theme/colors';
 
 import { createPressEmitter, type Notifier, type PendingNotification } from '../notifier';
+
+const isAndroid = Platform.OS === 'android';
 
 const CHANNEL_ID = 'tooth-night';
 
@@ -67,7 +70,7 @@ function createPressSubscriber(): Notifier['subscribeToPresses'] {
 
   return (listener) => {
     // On iOS, the press that launches the app arrives as a foreground event.
-    if (Platform.OS === 'android') {
+    if (isAndroid) {
       void notifee.getInitialNotification().then((initial) => handlePress(initial?.notification));
     }
     return subscribeToPresses(listener);
@@ -94,7 +97,8 @@ export function createPhoneNotifier(): Notifier {
         {
           id: toothId,
           title,
-          body,
+          // Android parses `body`, which holds the child's name, as HTML.
+          body: isAndroid ? escapeHtml(body) : body,
           data: { fireAt },
           android: ANDROID_OPTIONS,
           ios: { sound: 'default' },
@@ -102,7 +106,7 @@ export function createPhoneNotifier(): Notifier {
         {
           type: TriggerType.TIMESTAMP,
           timestamp: Date.parse(fireAt),
-          alarmManager: { type: await getAlarmType() },
+          alarmManager: isAndroid ? { type: await getAlarmType() } : undefined,
         },
       );
     },
