@@ -18,6 +18,7 @@ export function createFakeWidgets(files: Files): FakeWidgets {
       displayedState = JSON.parse(await readWidgetStateJson(files, sharedDirectory)) as WidgetState;
       reloadCount += 1;
     },
+    requestPin: async () => true,
     getDisplayedState: () => displayedState,
     getReloadCount: () => reloadCount,
   };

@@ -6,5 +6,6 @@ export function createBrowserWidgets(files: Files): Widgets {
   return {
     getSharedDirectory: () => `${files.cacheDirectory}widget/`,
     reloadWidgets: () => Promise.resolve(),
+    requestPin: () => Promise.resolve(false),
   };
 }

@@ -44,6 +44,8 @@ export interface Widgets {
   getSharedDirectory(): string;
   /** Makes every placed widget read the shared directory again. */
   reloadWidgets(): Promise<void>;
+  /** Opens the launcher's dialog that adds the widget. Returns false where there is none. */
+  requestPin(): Promise<boolean>;
 }
 
 export const WIDGET_STATE_FILE_NAME = 'state.json';
