@@ -2,7 +2,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { DocumentPicker } from '@/services/documentPicker';
+import type { DocumentPicker, PickedDocument } from '@/services/documentPicker';
 
 import { createTemporaryDirectory } from './temporaryDirectory';
 
@@ -16,19 +16,22 @@ export interface FakeDocumentPicker extends DocumentPicker {
   setNextDocuments(documents: readonly FakeDocument[]): void;
 }
 
+/** Writes `documents` to temporary files, as the picker does. */
+export function copyDocuments(documents: readonly FakeDocument[]): PickedDocument[] {
+  const directory = createTemporaryDirectory();
+  return documents.map(({ name, bytes }, index) => {
+    const path = join(directory, String(index));
+    writeFileSync(path, bytes);
+    return { uri: pathToFileURL(path).href, name };
+  });
+}
+
 export function createFakeDocumentPicker(): FakeDocumentPicker {
   let nextDocuments: FakeDocument[] = [];
   return {
     setNextDocuments(documents) {
       nextDocuments = [...documents];
     },
-    async pickDocuments() {
-      const directory = createTemporaryDirectory();
-      return nextDocuments.splice(0).map(({ name, bytes }, index) => {
-        const path = join(directory, String(index));
-        writeFileSync(path, bytes);
-        return { uri: pathToFileURL(path).href, name };
-      });
-    },
+    pickDocuments: async () => copyDocuments(nextDocuments.splice(0)),
   };
 }

@@ -67,7 +67,7 @@ const keepsakeDocSchema = z.object({
   childId: id,
   toothId: z.nullable(id),
   kind: z.enum(KEEPSAKE_KINDS),
-  templateId: id,
+  templateId: z.string(),
   createdAt: timestamp,
   pdfUri: z.nullable(z.string()),
   letter: z.nullable(

@@ -2,12 +2,26 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { type Child, validateBirthDate, validateName } from '@/domain/child';
 import { type FairyGift, validateGift } from '@/domain/gift';
 import type { JournalRows } from '@/domain/journalRows';
-import type { KeepsakeDoc } from '@/domain/keepsakeDoc';
+import {
+  BOOK_TEMPLATE_ID,
+  CERTIFICATE_TEMPLATE_IDS,
+  type KeepsakeDoc,
+  type KeepsakeKind,
+  LETTER_TEMPLATE_IDS,
+  MAX_LETTER_LENGTH,
+} from '@/domain/keepsakeDoc';
 import type { Photo } from '@/domain/photo';
+import { countCharacters } from '@/domain/text';
 import { isToothLost, type Tooth, type ToothFields } from '@/domain/tooth';
 import { TOOTH_COUNT } from '@/domain/toothPositions';
 import { normalizeToothFields } from '@/domain/toothState';
 import { validateToothFields } from '@/domain/toothValidation';
+
+const TEMPLATE_IDS: Record<KeepsakeKind, readonly string[]> = {
+  letter: LETTER_TEMPLATE_IDS,
+  certificate: CERTIFICATE_TEMPLATE_IDS,
+  book: [BOOK_TEMPLATE_ID],
+};
 
 /** Returns the name of the first field of `row` that breaks a rule. */
 type RowValidator<Row> = (row: Row) => string | undefined;
@@ -52,10 +66,13 @@ export function findRuleViolation(rows: JournalRows, today: CalendarDate): strin
     if (validateGift(gift)) return gift.type === 'money' ? 'amountMinor' : 'presentText';
   };
 
-  const validateKeepsakeRow: RowValidator<KeepsakeDoc> = ({ childId, toothId, kind, letter }) => {
+  const validateKeepsakeRow: RowValidator<KeepsakeDoc> = (keepsakeDoc) => {
+    const { childId, toothId, kind, templateId, letter } = keepsakeDoc;
     if (!children.has(childId)) return 'childId';
     if (toothId && teeth.get(toothId)?.childId !== childId) return 'toothId';
+    if (!TEMPLATE_IDS[kind].includes(templateId)) return 'templateId';
     if ((kind === 'letter') !== (letter !== null)) return 'letter';
+    if (letter && countCharacters(letter.body) > MAX_LETTER_LENGTH) return 'letter.body';
   };
 
   function validateTable<Row extends { id: string }>(
