@@ -13,13 +13,10 @@ import type {
   StorePurchase,
 } from '../modules/store-billing/storeClient';
 
-export const CONNECTIONS = ['online', 'slow', 'offline'] as const;
-export const PURCHASE_OUTCOMES = ['succeed', 'cancel', 'decline', 'pending'] as const;
-
 export interface FakeBillingOptions {
   /** `slow` responds after the app's timeout. */
-  connection: (typeof CONNECTIONS)[number];
-  purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
+  connection: 'online' | 'slow' | 'offline';
+  purchaseOutcome: 'succeed' | 'cancel' | 'decline' | 'pending';
   /** How long the buyer spends in the payment or sign-in sheet. */
   sheetDurationMs: number;
   isTrialEligible: boolean;

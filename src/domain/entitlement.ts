@@ -28,7 +28,3 @@ export function isPlusActive(entitlement: Entitlement, now: Date): boolean {
   const hasExpired = !willAutoRenew && expiresAt !== null && new Date(expiresAt) <= now;
   return isPlus && !hasExpired;
 }
-
-export function getActiveProductType(entitlement: Entitlement, now: Date): ProductType {
-  return isPlusActive(entitlement, now) ? entitlement.productType : 'none';
-}

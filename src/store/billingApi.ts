@@ -6,41 +6,55 @@ import type { StoreContext } from './storeContext';
 
 export type CheckoutRequest = { type: 'purchase'; productId: ProductId } | { type: 'restore' };
 
-export type CheckoutOutcome =
-  'unlocked' | 'cancelled' | 'pending' | 'nothingToRestore' | 'offline' | 'declined';
+type StoreFailure = 'offline' | 'unavailable';
+type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'declined' | 'offline';
+type RestoreOutcome = 'restored' | 'nothingToRestore' | 'pending' | 'cancelled' | StoreFailure;
+export type CheckoutOutcome = PurchaseOutcome | RestoreOutcome;
 
-type ProductsResult =
-  { status: 'loaded'; products: Product[] } | { status: 'offline' | 'declined' };
-
-function toFailureOutcome(error: unknown): 'offline' | 'declined' {
-  if (!(error instanceof BillingError)) throw error;
-  return error.code === 'OFFLINE' ? 'offline' : 'declined';
+function isOfflineError(error: unknown): boolean {
+  return error instanceof BillingError && error.code === 'OFFLINE';
 }
 
-async function getProducts({ services }: StoreContext, _input: void): Promise<ProductsResult> {
+async function getProducts(
+  { services }: StoreContext,
+  _input: void,
+): Promise<{ products: Product[]; failure?: StoreFailure }> {
   try {
-    return { status: 'loaded', products: await services.billing.getProducts() };
+    return { products: await services.billing.getProducts() };
   } catch (error) {
-    return { status: toFailureOutcome(error) };
+    return { products: [], failure: isOfflineError(error) ? 'offline' : 'unavailable' };
   }
 }
 
-async function runCheckout(
+async function purchaseProduct(
   context: StoreContext,
-  request: CheckoutRequest,
-): Promise<CheckoutOutcome> {
-  const { billing } = context.services;
+  productId: ProductId,
+): Promise<PurchaseOutcome> {
   try {
-    const result =
-      request.type === 'purchase'
-        ? await billing.purchase(request.productId)
-        : await billing.restore();
+    const result = await context.services.billing.purchase(productId);
     if (result.status !== 'completed') return result.status;
     await cacheEntitlement(context, result.entitlement);
-    return result.entitlement.isPlus ? 'unlocked' : 'nothingToRestore';
+    return 'purchased';
   } catch (error) {
-    return toFailureOutcome(error);
+    return isOfflineError(error) ? 'offline' : 'declined';
   }
+}
+
+async function restorePurchases(context: StoreContext): Promise<RestoreOutcome> {
+  try {
+    const result = await context.services.billing.restore();
+    if (result.status !== 'completed') return result.status;
+    await cacheEntitlement(context, result.entitlement);
+    return result.entitlement.isPlus ? 'restored' : 'nothingToRestore';
+  } catch (error) {
+    return isOfflineError(error) ? 'offline' : 'unavailable';
+  }
+}
+
+function runCheckout(context: StoreContext, request: CheckoutRequest): Promise<CheckoutOutcome> {
+  return request.type === 'purchase'
+    ? purchaseProduct(context, request.productId)
+    : restorePurchases(context);
 }
 
 export const billingApi = api.injectEndpoints({

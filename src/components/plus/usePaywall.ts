@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 
 import type { PlusFeature } from '@/domain/tierLimits';
+import { useServices } from '@/services/services';
 import type { RootState } from '@/store/createStore';
+import { appActivated, readDeviceState } from '@/store/runtimeSlice';
 import { selectIsPlus } from '@/store/selectors';
 
 /**
@@ -20,6 +22,7 @@ const DISMISSAL_DURATION_MS = Platform.OS === 'ios' ? 600 : 0;
  */
 export function usePaywall() {
   const store = useStore<RootState>();
+  const services = useServices();
   const onUnlockedRef = useRef<() => void>(undefined);
 
   useFocusEffect(
@@ -32,8 +35,13 @@ export function usePaywall() {
     }, [store]),
   );
 
-  return useCallback((feature?: PlusFeature, onUnlocked?: () => void) => {
-    onUnlockedRef.current = onUnlocked;
-    router.navigate({ pathname: '/paywall', params: { feature } });
-  }, []);
+  return useCallback(
+    (feature?: PlusFeature, onUnlocked?: () => void) => {
+      onUnlockedRef.current = onUnlocked;
+      // Plus may have expired, or been bought on another phone, since the last activation.
+      store.dispatch(appActivated(readDeviceState(services)));
+      router.navigate({ pathname: '/paywall', params: { feature } });
+    },
+    [services, store],
+  );
 }

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import { toCalendarDate } from '@/domain/calendarDate';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+
+import { ListRow, ListSection } from '../ui/List';
+import { CheckoutNotice } from './CheckoutNotice';
+import { useActiveProductType } from './useActiveProductType';
+import { useCheckout } from './useCheckout';
+import { useManagePurchase } from './useManagePurchase';
+import { usePaywall } from './usePaywall';
+import { usePlanName } from './usePlanName';
+import { YearlyRenewalNotice } from './YearlyRenewalNotice';
+
+export function PlanSection() {
+  const { t } = useTranslation();
+  const productType = useActiveProductType();
+  const checkout = useCheckout();
+  const openPaywall = usePaywall();
+  const managePurchase = useManagePurchase();
+
+  function showPlans() {
+    checkout.clearOutcome();
+    openPaywall();
+  }
+
+  return (
+    <>
+      <ListSection title={t('plan.title')}>
+        {productType === 'none' ? (
+          <ListRow icon="star-outline" label={t('plan.getPlus')} onPress={showPlans} />
+        ) : (
+          <ActivePlanRow />
+        )}
+        {productType === 'yearly' && (
+          <ListRow icon="infinite-outline" label={t('plan.switchToLifetime')} onPress={showPlans} />
+        )}
+        <ListRow
+          icon="card-outline"
+          label={t('plan.manage')}
+          // A subscription with a payment problem gives no Plus, and is repaired on its page.
+          onPress={() => managePurchase(productType === 'lifetime' ? 'lifetime' : 'yearly')}
+        />
+        <ListRow
+          icon="refresh-outline"
+          label={t('plan.restore')}
+          value={checkout.runningRequestType && t('checkout.restoring')}
+          onPress={() => checkout.runRequest({ type: 'restore' })}
+        />
+      </ListSection>
+      <CheckoutNotice outcome={checkout.outcome} />
+      <YearlyRenewalNotice />
+    </>
+  );
+}
+
+function ActivePlanRow() {
+  const { t, formatter } = useLocalization();
+  const { productType, expiresAt, willAutoRenew } = useAppSelector((state) => state.entitlement);
+  const today = useAppSelector(selectToday);
+
+  function describeStatus(): string {
+    if (productType === 'lifetime') return t('plan.status.lifetime');
+    const expiryDate = expiresAt && toCalendarDate(new Date(expiresAt));
+    // A past date means that the store has not been reached since the last renewal.
+    if (!expiryDate || expiryDate < today) {
+      return t(willAutoRenew ? 'plan.status.renews' : 'plan.status.ends');
+    }
+    const date = formatter.formatDate(expiryDate);
+    return t(willAutoRenew ? 'plan.status.renewsOn' : 'plan.status.endsOn', { date });
+  }
+
+  return <ListRow icon="star" label={usePlanName()} value={describeStatus()} />;
+}

@@ -1,0 +1,8 @@
+import type { ProductType } from '@/domain/entitlement';
+import { useAppSelector } from '@/store/hooks';
+import { selectIsPlus } from '@/store/selectors';
+
+/** Returns `none` for a subscription that has expired since the store's last answer. */
+export function useActiveProductType(): ProductType {
+  return useAppSelector((state) => (selectIsPlus(state) ? state.entitlement.productType : 'none'));
+}

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { useActiveProductType } from './useActiveProductType';
+
+export function usePlanName(): string {
+  const { t } = useTranslation();
+  return t(`plan.names.${useActiveProductType()}`);
+}
