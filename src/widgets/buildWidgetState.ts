@@ -72,7 +72,7 @@ function buildLockedContent(localization: Localization): WidgetContent {
   };
 }
 
-function buildJournalContent(
+export function buildJournalContent(
   { child, teeth, photo }: WidgetJournal,
   { t, formatter }: Localization,
 ): WidgetContent {
