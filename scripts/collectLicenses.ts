@@ -16,15 +16,19 @@ const EXCLUDED_PACKAGE_PATTERNS = [
   /^(chalk|commander|glob|html2canvas|react-devtools-core|tinyglobby|vaul|ws|xml2js|yargs)$/,
 ];
 
-/** For each SPDX id, an installed file with the license's text, and that text's first words. */
-const LICENSE_SOURCES: Record<string, [filePath: string, firstWords: string]> = {
-  'OFL-1.1': ['@expo-google-fonts/fraunces/LICENSE_FONT', 'SIL OPEN FONT LICENSE'],
-  MIT: ['react/LICENSE', 'Permission is hereby granted'],
-  'Apache-2.0': ['typescript/LICENSE.txt', 'Apache License'],
-  'BSD-2-Clause': ['css-select/LICENSE', 'Redistribution and use'],
-  'BSD-3-Clause': ['ieee754/LICENSE', 'Redistribution and use'],
-  ISC: ['inherits/LICENSE', 'Permission to use'],
-  Zlib: ['pako/lib/zlib/README', 'This software is provided'],
+/** By SPDX id. The license's text starts at `firstWords` in `filePath`, under node_modules. */
+const LICENSE_SOURCES: Record<string, [name: string, filePath: string, firstWords: string]> = {
+  'OFL-1.1': [
+    'SIL Open Font License 1.1',
+    '@expo-google-fonts/fraunces/LICENSE_FONT',
+    'SIL OPEN FONT LICENSE',
+  ],
+  MIT: ['MIT License', 'react/LICENSE', 'Permission is hereby granted'],
+  'Apache-2.0': ['Apache License 2.0', 'typescript/LICENSE.txt', 'Apache License'],
+  'BSD-2-Clause': ['BSD 2-Clause License', 'css-select/LICENSE', 'Redistribution and use'],
+  'BSD-3-Clause': ['BSD 3-Clause License', 'ieee754/LICENSE', 'Redistribution and use'],
+  ISC: ['ISC License', 'inherits/LICENSE', 'Permission to use'],
+  Zlib: ['zlib License', 'pako/lib/zlib/README', 'This software is provided'],
 };
 
 const LICENSES_WITHOUT_ATTRIBUTION = ['0BSD', 'CC0-1.0'];
@@ -95,7 +99,7 @@ export function collectLicenses() {
     .flatMap((directory) => listAttributions(lockfile, directory))
     .sort((first, second) => first.packageName.localeCompare(second.packageName, 'en'));
 
-  return Object.entries(LICENSE_SOURCES).map(([id, source]) => {
+  return Object.entries(LICENSE_SOURCES).map(([id, [name, filePath, firstWords]]) => {
     const namesByCopyright = new Map<string, Set<string>>();
     for (const { packageName, licenseId, copyright } of attributions) {
       if (licenseId !== id) continue;
@@ -106,6 +110,6 @@ export function collectLicenses() {
       packageNames: [...names],
       copyright,
     }));
-    return { id, text: readLicenseText(...source), notices };
+    return { id, name, text: readLicenseText(filePath, firstWords), notices };
   });
 }
