@@ -1,0 +1,1 @@
+export { ChildFormScreen as default } from '@/features/children/ChildFormScreen';

@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+
+import { DatePickerSheet } from '@/components/dates/DatePickerSheet';
+import { Mascot } from '@/components/Mascot';
+import { ListSection, SwitchRow } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { useChangeSettings } from '@/components/useChangeSettings';
+import { toLocalInstant, toTimeOfDay } from '@/domain/calendarDate';
+import { TOOTH_CHARACTERS } from '@/domain/settings';
+import { useLocalization } from '@/i18n/LocalizationProvider';
+import { useServices } from '@/services/services';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday, selectToothCharacter } from '@/store/selectors';
+
+import { SheetRow } from './SheetRow';
+
+export function ReminderSection() {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const changeSettings = useChangeSettings();
+  const isEnabled = useAppSelector((state) => state.settings.reminderEnabled);
+  const isDenied = useAppSelector((state) => state.runtime.isNotificationPermissionDenied);
+  return (
+    <>
+      <ListSection title={t('settings.reminderSection')}>
+        <SwitchRow
+          icon="moon-outline"
+          label={t('settings.reminder')}
+          value={isEnabled}
+          onChange={(reminderEnabled) => changeSettings({ reminderEnabled })}
+        />
+        {isEnabled && <ReminderTimeRow />}
+        <ToothCharacterRow />
+      </ListSection>
+      {isEnabled && isDenied && (
+        <Notice
+          tone="warning"
+          icon="notifications-off-outline"
+          message={t('settings.notificationsDenied')}
+        >
+          <TextButton label={t('common.openSettings')} onPress={() => system.openSettings()} />
+        </Notice>
+      )}
+    </>
+  );
+}
+
+function ReminderTimeRow() {
+  const { t, formatter } = useLocalization();
+  const changeSettings = useChangeSettings();
+  const today = useAppSelector(selectToday);
+  const reminderTime = useAppSelector((state) => state.settings.reminderTime);
+  return (
+    <SheetRow
+      icon="time-outline"
+      label={t('settings.reminderTime')}
+      value={formatter.formatTime(reminderTime)}
+    >
+      {(sheetProps) => (
+        <DatePickerSheet
+          {...sheetProps}
+          title={t('settings.reminderTimeTitle')}
+          mode="time"
+          prefersWheels
+          value={toLocalInstant(today, reminderTime)}
+          onChange={(instant) => changeSettings({ reminderTime: toTimeOfDay(instant) })}
+        />
+      )}
+    </SheetRow>
+  );
+}
+
+function ToothCharacterRow() {
+  const { t } = useTranslation();
+  const changeSettings = useChangeSettings();
+  const toothCharacter = useAppSelector(selectToothCharacter);
+  const options = TOOTH_CHARACTERS.map((value) => ({
+    value,
+    label: t(`settings.toothCharacter.${value}`),
+    leading: <Mascot toothCharacter={value} width={72} />,
+  }));
+  return (
+    <SheetRow
+      icon="sparkles-outline"
+      label={t('settings.toothCharacter.title')}
+      value={t(`settings.toothCharacter.${toothCharacter}`)}
+    >
+      {(sheetProps) => (
+        <OptionSheet
+          {...sheetProps}
+          options={options}
+          value={toothCharacter}
+          onChange={(value) => changeSettings({ toothCharacter: value })}
+        >
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('settings.toothCharacter.hint')}
+          </Text>
+        </OptionSheet>
+      )}
+    </SheetRow>
+  );
+}

@@ -1,0 +1,22 @@
+import { type ReactNode, useState } from 'react';
+
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/List';
+
+interface SheetRowProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  children: (sheetProps: { title: string; isOpen: boolean; onClose: () => void }) => ReactNode;
+}
+
+/** A row that opens the sheet that `children` renders. */
+export function SheetRow({ children, ...rowProps }: SheetRowProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow {...rowProps} onPress={() => setIsOpen(true)} />
+      {children({ title: rowProps.label, isOpen, onClose: () => setIsOpen(false) })}
+    </>
+  );
+}
