@@ -1,0 +1,91 @@
+import { listChildren } from '@/db/childRepository';
+import { remindersTable, teethTable } from '@/db/schema';
+import { getTooth, listTeeth } from '@/db/toothRepository';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { ToothFields } from '@/domain/tooth';
+import type { ToothPosition } from '@/domain/toothPositions';
+import { childrenApi } from '@/store/childrenApi';
+import { celebrationEnded } from '@/store/runtimeSlice';
+import { settingsApi, type SettingsChanges } from '@/store/settingsApi';
+import { teethApi } from '@/store/teethApi';
+
+import { type DeviceOptions, MILA, NOAH } from './testDevice';
+import { activateStore, createTestStore, flushStore } from './testStore';
+
+export type ReminderDriver = Awaited<ReturnType<typeof createReminderDriver>>;
+
+interface ToothReference {
+  id: string;
+  childId: string;
+}
+
+async function waitForMutation(request: { unwrap(): Promise<unknown> }): Promise<void> {
+  await request.unwrap();
+  await flushStore();
+}
+
+/** Drives a real store with Mila and Noah. Each action resolves after the listeners have run. */
+export async function createReminderDriver(options?: DeviceOptions) {
+  const device = await createTestStore({ plan: 'lifetime', children: [MILA, NOAH], ...options });
+  const { store } = device;
+  const { database } = store.context;
+  const endpoints = { ...teethApi.endpoints, ...childrenApi.endpoints, ...settingsApi.endpoints };
+
+  function findTooth(childName: string, position: ToothPosition): Promise<ToothReference> {
+    return database.read(async (session) => {
+      const child = (await listChildren(session)).find(({ name }) => name === childName);
+      const teeth = child ? await listTeeth(session, child.id) : [];
+      const tooth = teeth.find((candidate) => candidate.position === position);
+      if (!tooth) throw new Error(`No child is named ${childName}`);
+      return { id: tooth.id, childId: tooth.childId };
+    });
+  }
+
+  async function saveTooth({ id: toothId }: ToothReference, changes: Partial<ToothFields>) {
+    const fields = {
+      ...(await database.read((session) => getTooth(session, toothId))),
+      ...changes,
+    };
+    const input = { toothId, fields, photos: [], gifts: [] };
+    await waitForMutation(store.dispatch(endpoints.saveTooth.initiate(input)));
+  }
+
+  async function endCelebration() {
+    store.dispatch(celebrationEnded());
+    await flushStore();
+  }
+
+  return {
+    ...device,
+    tooth: await findTooth('Mila', 'lowerLeftCentralIncisor'),
+    secondTooth: await findTooth('Mila', 'lowerRightCentralIncisor'),
+    siblingTooth: await findTooth('Noah', 'upperLeftCanine'),
+    saveTooth,
+    endCelebration,
+    async recordLoss(tooth: ToothReference, changes?: Partial<ToothFields>) {
+      await saveTooth(tooth, { state: 'lost', lostDate: toCalendarDate(new Date()), ...changes });
+      await endCelebration();
+    },
+    undoLoss: (tooth: ToothReference) =>
+      waitForMutation(store.dispatch(endpoints.undoTooth.initiate({ ...tooth, state: 'lost' }))),
+    moveRecord(source: ToothReference, target: ToothReference) {
+      const input = { sourceToothId: source.id, targetToothId: target.id };
+      return waitForMutation(store.dispatch(endpoints.moveToothRecord.initiate(input)));
+    },
+    renameChild(childId: string, name: string) {
+      const profile = { name, birthDate: MILA.birthDate, colour: '#F5C4DD' };
+      return waitForMutation(store.dispatch(endpoints.editChild.initiate({ childId, profile })));
+    },
+    removeChild: (childId: string) =>
+      waitForMutation(store.dispatch(endpoints.removeChild.initiate(childId))),
+    changeSettings: (changes: SettingsChanges) =>
+      waitForMutation(store.dispatch(endpoints.changeSettings.initiate(changes))),
+    returnToForeground(now: string | number = Date.now()) {
+      jest.setSystemTime(new Date(now));
+      return activateStore(store);
+    },
+    listFireTimes: () => device.notifier.getScheduledNotifications().map(({ fireAt }) => fireAt),
+    listReminderRows: () => database.read(async (session) => session.select().from(remindersTable)),
+    listToothRows: () => database.read(async (session) => session.select().from(teethTable)),
+  };
+}
