@@ -1,6 +1,7 @@
 import type { Entitlement } from '@/domain/entitlement';
 
 import type { StoreClient, StorePurchase } from '../../../modules/store-billing/storeClient';
+import { applyTimeout } from '../applyTimeout';
 import { type Billing, BillingError, type BillingResult, type ProductId } from '../billing';
 import type { Clock } from '../clock';
 import { getFailureReason, throwBillingError } from './storeErrors';
@@ -21,11 +22,8 @@ const MANAGEMENT_URLS: Record<StoreClient['storeName'], Record<ProductId, string
 };
 
 /** For queries only: a call that shows a sheet waits for a person, so it has no timeout. */
-function applyTimeout<Result>(query: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new BillingError('OFFLINE')), STORE_TIMEOUT_MS);
-    query.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
+function waitForStore<Result>(query: Promise<Result>): Promise<Result> {
+  return applyTimeout(query, STORE_TIMEOUT_MS, new BillingError('OFFLINE'));
 }
 
 /** Makes every billing decision for both stores; `client` only forwards calls. */
@@ -34,7 +32,7 @@ export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
 
   async function queryOffers(): Promise<ProductOffer[]> {
     const { yearly, lifetime } = STORE_PRODUCT_IDS;
-    return selectOffers(await applyTimeout(client.queryProducts(yearly, lifetime)));
+    return selectOffers(await waitForStore(client.queryProducts(yearly, lifetime)));
   }
 
   /** Does not wait: the buyer has paid, and the next query repeats a failed acknowledgement. */
@@ -48,7 +46,7 @@ export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
 
   async function queryEntitlement(): Promise<Entitlement> {
     const purchasesBeforeQuery = knownPurchases;
-    const purchases = await applyTimeout(client.queryPurchases());
+    const purchases = await waitForStore(client.queryPurchases());
     // A response that predates a purchase would revoke it.
     if (knownPurchases !== purchasesBeforeQuery) return queryEntitlement();
     knownPurchases = purchases;
