@@ -7,7 +7,7 @@ export const DATA_ENTRY_NAME = 'data.json';
 /** Present in each ZIP file of a numbered set, and only there. */
 export const PART_ENTRY_NAME = 'part.json';
 
-const MEGABYTE = 1_000_000;
+export const MEGABYTE = 1_000_000;
 
 /** Export starts another part before a ZIP file exceeds this size. */
 export const MAX_PART_SIZE = 300 * MEGABYTE;

@@ -24,6 +24,11 @@ async function runCommitImport(context: StoreContext, input: CommitImportInput) 
   context.dispatch(settingsLoaded(input.stagedImport.rows.settings));
 }
 
+async function discardBackupFiles({ services }: StoreContext, directoryUri: string) {
+  const { deleteWorkingDirectory } = await import('@/backup/workingDirectory');
+  await deleteWorkingDirectory(services.files, directoryUri);
+}
+
 export const backupApi = api.injectEndpoints({
   endpoints: (build) => ({
     exportBackup: build.mutation({ queryFn: toQueryFn(runExport) }),
@@ -32,8 +37,13 @@ export const backupApi = api.injectEndpoints({
       queryFn: toQueryFn(runCommitImport),
       invalidatesTags: TAG_TYPES,
     }),
+    discardBackupFiles: build.mutation({ queryFn: toQueryFn(discardBackupFiles) }),
   }),
 });
 
-export const { useExportBackupMutation, useStageImportMutation, useCommitImportMutation } =
-  backupApi;
+export const {
+  useExportBackupMutation,
+  useStageImportMutation,
+  useCommitImportMutation,
+  useDiscardBackupFilesMutation,
+} = backupApi;

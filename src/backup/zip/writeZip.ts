@@ -29,7 +29,7 @@ function createLazyStream(readContent: ZipSource['readContent']): NodeJS.Readabl
           listeners.data?.(content);
           listeners.end?.();
         })
-        .catch(listeners.error);
+        .catch((error: unknown) => listeners.error?.(error));
     },
   };
   return stream as NodeJS.ReadableStream;
