@@ -2,14 +2,14 @@ import { Text } from 'react-native';
 
 import type { HtmlPreviewProps } from '@/services/htmlPreview';
 
-const ENTITIES: Record<string, string> = { lt: '<', gt: '>', quot: '"', '#39': "'", amp: '&' };
+const ENTITIES: Record<string, string> = { lt: '<', gt: '>', quot: '"', amp: '&' };
 
 /** Returns the text that a browser would show for `html`. */
 export function extractText(html: string): string {
   return html
     .replace(/<head>[^]*<\/head>/, '')
     .replace(/<[^>]*>/g, ' ')
-    .replace(/&(lt|gt|quot|#39|amp);/g, (entity, name: string) => ENTITIES[name] ?? entity)
+    .replace(/&(lt|gt|quot|amp);/g, (entity, name: string) => ENTITIES[name] ?? entity)
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,10 +1,10 @@
-import type { PageSize } from '@/domain/paper';
+import type { Size } from '@/domain/paper';
 import type { Files } from '@/services/files';
 import type { Printer, PrintStatus } from '@/services/printer';
 
 interface RenderedDocument {
   html: string;
-  pageSize: PageSize;
+  pageSize: Size;
 }
 
 /** Its "PDF" files hold the HTML that they were rendered from. */

@@ -1,0 +1,1 @@
+export { KeepsakesScreen as default } from '@/features/keepsakes/KeepsakesScreen';

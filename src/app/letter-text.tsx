@@ -1,0 +1,1 @@
+export { LetterTextScreen as default } from '@/features/keepsakes/letters/LetterTextScreen';

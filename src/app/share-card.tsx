@@ -1,0 +1,1 @@
+export { ShareCardScreen as default } from '@/features/keepsakes/ComposerScreens';

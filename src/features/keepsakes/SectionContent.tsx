@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/ui/Button';
+
+import { BookComposer } from './BookComposer';
+import { CardComposer } from './cards/CardComposer';
+import { CertificateComposer } from './CertificateComposer';
+import { LetterComposer } from './letters/LetterComposer';
+import { PrivacyCover } from './PrivacyCover';
+import { ToothPicker } from './ToothPicker';
+import type { ToothSelection } from './toothSelection';
+
+export const KEEPSAKE_SECTIONS = ['letters', 'certificates', 'book', 'cards'] as const;
+
+const TOOTH_COMPOSERS = {
+  letters: LetterComposer,
+  certificates: CertificateComposer,
+  cards: CardComposer,
+};
+
+interface SectionContentProps extends Omit<ToothSelection, 'record'> {
+  section: (typeof KEEPSAKE_SECTIONS)[number];
+}
+
+export function SectionContent({ section, child, records }: SectionContentProps) {
+  const { t } = useTranslation();
+  const [isCoverOpen, setIsCoverOpen] = useState(false);
+  const [toothId, setToothId] = useState<string | null>(null);
+  const record = records.find(({ tooth }) => tooth.id === toothId) ?? records.at(-1);
+
+  if (!record) {
+    return (
+      <EmptyState
+        title={t(`keepsakes.empty.${section}.title`)}
+        message={t(`keepsakes.empty.${section}.message`)}
+      >
+        <Button
+          variant="secondary"
+          icon="tooth-outline"
+          label={t('keepsakes.empty.action')}
+          onPress={() => router.navigate('/')}
+        />
+      </EmptyState>
+    );
+  }
+  if (section === 'book') return <BookComposer child={child} records={records} />;
+  if (section !== 'cards' && !isCoverOpen)
+    return <PrivacyCover onOpen={() => setIsCoverOpen(true)} />;
+
+  const Composer = TOOTH_COMPOSERS[section];
+  const selection = { child, record, records };
+  return (
+    <>
+      <ToothPicker {...selection} onChange={setToothId} />
+      <Composer key={record.tooth.id} {...selection} />
+    </>
+  );
+}
