@@ -1,3 +1,4 @@
+import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
@@ -42,6 +43,10 @@ export function getDateParts(date: CalendarDate) {
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalInstant(endDate), toLocalInstant(startDate));
+}
+
+export function addYearsToDate(date: CalendarDate, yearCount: number): CalendarDate {
+  return toCalendarDate(addYears(toLocalInstant(date), yearCount));
 }
 
 export function clampDate(date: CalendarDate, { minDate, maxDate }: DateRange): CalendarDate {

@@ -49,7 +49,18 @@ export function assertValid(violation: ErrorDetails | null): void {
 // SQLite, Android and iOS report a full disk only in the text of the error.
 const STORAGE_FULL_PATTERN = /ENOSPC|SQLITE_FULL|disk is full|no space left|(enough|out of) space/i;
 
+/** Native errors have a `code` too, but unlike `ErrorDetails` they also have a `message`. */
+export function isErrorDetails(value: unknown): value is ErrorDetails {
+  return typeof value === 'object' && value !== null && 'code' in value && !('message' in value);
+}
+
+/** Drizzle wraps SQLite's error in one whose message quotes the parameters, so only the root cause is read. */
+function getRootCause(error: unknown): unknown {
+  return error instanceof Error && error.cause ? getRootCause(error.cause) : error;
+}
+
 export function toErrorDetails(error: unknown): ErrorDetails {
   if (error instanceof AppError) return error.details;
-  return { code: STORAGE_FULL_PATTERN.test(String(error)) ? 'storageFull' : 'unexpected' };
+  const isStorageFull = STORAGE_FULL_PATTERN.test(String(getRootCause(error)));
+  return { code: isStorageFull ? 'storageFull' : 'unexpected' };
 }

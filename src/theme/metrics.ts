@@ -4,4 +4,6 @@ export const RADIUS = { small: 12, control: 16, card: 22, sheet: 28, pill: 999 }
 
 export const CONTROL_HEIGHT = { minimum: 44, regular: 48, large: 54 };
 
+export const DISABLED_OPACITY = 0.45;
+
 export const ENTRANCE_DURATION_MS = 240;

@@ -7,6 +7,9 @@ export const FONT_FAMILY = {
   bold: 'DMSans_700Bold',
 } as const;
 
+/** Text follows the phone's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
   display: { fontFamily: FONT_FAMILY.display, fontSize: 42, lineHeight: 48, letterSpacing: -0.8 },
   title: { fontFamily: FONT_FAMILY.display, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },

@@ -1,0 +1,89 @@
+import { Controller, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { addYearsToDate } from '@/domain/calendarDate';
+import { normalizeName } from '@/domain/child';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
+
+import { Avatar } from '../Avatar';
+import { DateField } from '../dates/DateField';
+import { Mascot } from '../Mascot';
+import { GradientCard } from '../ui/HeaderCard';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { ColourField } from './ColourField';
+import { useAgeToday } from './useAgeToday';
+import type { ChildFormState } from './useChildForm';
+
+/** The birthday picker opens at the age when first teeth come out. */
+const INITIAL_AGE_YEARS = 6;
+const MAX_AGE_YEARS = 50;
+
+/** A child's name, birthday and colour, under a live preview. */
+export function ChildForm({ form: { control } }: { form: ChildFormState }) {
+  const { t } = useTranslation();
+  const today = useAppSelector(selectToday);
+  return (
+    <>
+      <ChildPreview control={control} />
+      <Controller
+        control={control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <TextField
+            label={t('childForm.name')}
+            value={field.value}
+            onChangeText={field.onChange}
+            errorMessage={fieldState.error?.message}
+            autoCapitalize="words"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="birthDate"
+        render={({ field, fieldState }) => (
+          <DateField
+            label={t('childForm.birthday')}
+            picker="wheels"
+            value={field.value || null}
+            initialDate={addYearsToDate(today, -INITIAL_AGE_YEARS)}
+            range={{ minDate: addYearsToDate(today, -MAX_AGE_YEARS), maxDate: today }}
+            onChange={field.onChange}
+            errorMessage={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="colour"
+        render={({ field }) => <ColourField value={field.value} onChange={field.onChange} />}
+      />
+    </>
+  );
+}
+
+function ChildPreview({ control }: Pick<ChildFormState, 'control'>) {
+  const { t } = useTranslation();
+  const formatAgeToday = useAgeToday();
+  const [name, birthDate, colour] = useWatch({ control, name: ['name', 'birthDate', 'colour'] });
+  return (
+    <GradientCard accessible>
+      <Avatar child={{ name: normalizeName(name) || '?', colour }} />
+      <View style={styles.texts}>
+        <Text variant="heading">{normalizeName(name) || t('childForm.previewName')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {birthDate ? formatAgeToday(birthDate) : t('childForm.previewAge')}
+        </Text>
+      </View>
+      <Mascot width={72} />
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { flex: 1 } });

@@ -1,0 +1,107 @@
+import { type PropsWithChildren, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+
+import { findNearestTooth, MOUTH_SIZE, type Point } from '@/artwork/mouthGeometry';
+import { getToothNumber } from '@/domain/numbering';
+import type { Tooth } from '@/domain/tooth';
+import { useAppSelector } from '@/store/hooks';
+import { selectNumbering } from '@/store/selectors';
+import { playHaptic } from '@/theme/haptics';
+
+import { getToothFrame } from './getToothFrame';
+import { LooseTooth } from './LooseTooth';
+import { MouthDrawing } from './MouthDrawing';
+import { MouthLabels } from './MouthLabels';
+
+/**
+ * The side of each tooth's own element, in mouth coordinates. Every point in such a square is
+ * nearest to that tooth; taps outside the squares go through `findNearestTooth`.
+ */
+const TOOTH_ELEMENT_SIZE = 31;
+
+const SIDE_MARGIN = 28;
+const MAX_WIDTH = 380;
+
+interface MouthDiagramProps extends PropsWithChildren {
+  teeth: readonly Tooth[];
+
+  onToothPress: (tooth: Tooth) => void;
+  isToothDisabled?: (tooth: Tooth) => boolean;
+}
+
+/** The tappable mouth. `children` are shown in its middle. */
+export function MouthDiagram({
+  teeth,
+  onToothPress,
+  isToothDisabled,
+  children,
+}: MouthDiagramProps) {
+  const { t } = useTranslation();
+  const numbering = useAppSelector(selectNumbering);
+  const touchPointRef = useRef<Point | null>(null);
+  const width = Math.min(useWindowDimensions().width - 2 * SIDE_MARGIN, MAX_WIDTH);
+  const scale = width / MOUTH_SIZE.width;
+
+  function pressTooth(tooth: Tooth | undefined) {
+    if (!tooth || isToothDisabled?.(tooth)) return;
+    playHaptic('selection');
+    onToothPress(tooth);
+  }
+
+  // A finger rolls as it lifts, so the tooth is chosen by where the touch began.
+  function saveTouchPoint({ nativeEvent }: GestureResponderEvent) {
+    touchPointRef.current = { x: nativeEvent.locationX / scale, y: nativeEvent.locationY / scale };
+  }
+
+  function pressNearestTooth() {
+    const position = touchPointRef.current && findNearestTooth(touchPointRef.current);
+    pressTooth(teeth.find((tooth) => tooth.position === position));
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      focusable={false}
+      onPressIn={saveTouchPoint}
+      onPress={pressNearestTooth}
+      style={styles.diagram}
+    >
+      <View style={styles.drawing}>
+        <MouthDrawing teeth={teeth.filter((tooth) => tooth.state !== 'loose')} width={width} />
+        {teeth
+          .filter((tooth) => tooth.state === 'loose')
+          .map((tooth) => (
+            <LooseTooth key={tooth.position} position={tooth.position} scale={scale} />
+          ))}
+        <MouthLabels scale={scale}>{children}</MouthLabels>
+      </View>
+      {teeth.map((tooth) => (
+        <Pressable
+          key={tooth.position}
+          role="button"
+          aria-label={t('teeth.accessibilityLabel', {
+            toothName: t(`teeth.names.${tooth.position}`),
+            number: getToothNumber(tooth.position, numbering),
+            state: t(`teeth.states.${tooth.state}`),
+          })}
+          disabled={isToothDisabled?.(tooth)}
+          onPress={() => pressTooth(tooth)}
+          style={getToothFrame(tooth.position, scale, TOOTH_ELEMENT_SIZE * scale)}
+        />
+      ))}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  diagram: { alignSelf: 'center' },
+  // A touch's location is relative to the view that was hit, which must be the diagram itself.
+  drawing: { pointerEvents: 'none' },
+});

@@ -1,0 +1,12 @@
+import { getMouthSvg, type MouthTooth } from '@/artwork/mouth';
+import { MOUTH_SIZE } from '@/artwork/mouthGeometry';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { Artwork } from '../ui/Artwork';
+
+/** A mouth that neither moves nor takes taps. */
+export function MouthDrawing({ teeth, width }: { teeth: readonly MouthTooth[]; width: number }) {
+  const { colorScheme } = useTheme();
+  const height = (width * MOUTH_SIZE.height) / MOUTH_SIZE.width;
+  return <Artwork svg={getMouthSvg(teeth, colorScheme)} width={width} height={height} />;
+}

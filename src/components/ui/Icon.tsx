@@ -1,0 +1,24 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { getToothSilhouetteSvg } from '@/artwork/toothSilhouette';
+import type { Colors } from '@/theme/colors';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { Artwork } from './Artwork';
+
+/** Ionicons has no tooth, so that one icon is drawn in its style. */
+export type IconName = keyof typeof Ionicons.glyphMap | 'tooth-outline';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: keyof Colors;
+}
+
+export function Icon({ name, size = 22, color = 'accent' }: IconProps) {
+  const { colors } = useTheme();
+  if (name === 'tooth-outline') {
+    return <Artwork svg={getToothSilhouetteSvg('none', colors[color], 10)} width={size} />;
+  }
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESSED_SCALE = 0.97;
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: it has a role and a label, and shrinks while it is pressed. */
+export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
+  const scale = useSharedValue(1);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <AnimatedPressable
+      role={role}
+      aria-label={label}
+      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: 90 }))}
+      onPressOut={() => scale.set(withSpring(1))}
+      style={[style, animatedStyle]}
+      {...props}
+    />
+  );
+}
