@@ -16,3 +16,21 @@ jest.mock(
 jest.mock('expo-crypto', () => ({
   randomUUID: () => jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID(),
 }));
+
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual<object>('./bottomSheet'));
+
+// expo-router's test library replaces Reanimated with this module, which lacks `useReducedMotion`
+// and returns a new shared value on every render.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = jest.requireActual<typeof import('react')>('react');
+  const reanimated = jest.requireActual<typeof import('react-native-reanimated')>(
+    'react-native-reanimated/mock',
+  );
+  const createSharedValue = reanimated.useSharedValue;
+  return {
+    __esModule: true,
+    ...reanimated,
+    useReducedMotion: jest.fn(() => false),
+    useSharedValue: (initialValue: unknown) => useState(() => createSharedValue(initialValue))[0],
+  };
+});

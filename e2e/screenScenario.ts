@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import type { AppDriver } from './appDriver';
+
+/** Goes through a feature's screens in any language, and calls `captureScreen` in each state. */
+export type ScreenScenario = (
+  app: AppDriver,
+  captureScreen: (name: string) => Promise<void>,
+) => Promise<void>;
+
+const SAMPLE_INTERVAL_MS = 150;
+
+function describeTextLayout(): string {
+  const textElements = [...document.querySelectorAll('[dir=auto]')];
+  const pendingImages = [...document.images].filter((image) => !image.complete);
+  const positions = textElements.map((element) =>
+    Math.round(element.getBoundingClientRect().y * 4),
+  );
+  return `${pendingImages.length > 0 ? Date.now() : ''} ${positions.join()}`;
+}
+
+/** Waits until every image has loaded and no text moves any more. */
+export async function waitForStableLayout(page: Page): Promise<void> {
+  let previousLayout: string;
+  let layout = await page.evaluate(describeTextLayout);
+  do {
+    previousLayout = layout;
+    await page.waitForTimeout(SAMPLE_INTERVAL_MS);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    layout = await page.evaluate(describeTextLayout);
+  } while (layout !== previousLayout);
+}

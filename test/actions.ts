@@ -1,0 +1,67 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import type { Role } from 'react-native';
+
+import { DATE_PICKER_LABEL } from './datePicker.fake';
+import { waitForIdle } from './renderApp';
+
+type Name = string | RegExp;
+
+export async function pressControl(role: Role, name: Name): Promise<void> {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await waitForIdle();
+}
+
+export function pressButton(name: Name): Promise<void> {
+  return pressControl('button', name);
+}
+
+export function selectOption(name: Name): Promise<void> {
+  return pressControl('radio', name);
+}
+
+export function openTab(name: Name): Promise<void> {
+  return pressControl('tab', name);
+}
+
+/** Replaces the content of the text field that has `label`. */
+export async function enterText(label: Name, text: string): Promise<void> {
+  await userEvent.paste(screen.getByLabelText(label), text);
+  await waitForIdle();
+}
+
+/** Opens the picker of the control that has `label`, and picks `YYYY-MM-DD` or `HH:mm`. */
+export async function pickDate(label: Name, value: string): Promise<void> {
+  await pressButton(label);
+  await confirmPickerValue(value);
+}
+
+export async function confirmPickerValue(value: string): Promise<void> {
+  fireEvent.changeText(screen.getByLabelText(DATE_PICKER_LABEL), value);
+  await waitForIdle();
+  if (process.env.EXPO_OS === 'ios') await pressButton('Done');
+}
+
+/** Taps a tooth on a mouth diagram. */
+export function openTooth(toothName: string): Promise<void> {
+  return pressButton(new RegExp(`^${toothName}, \\w+, `));
+}
+
+export function closeCelebration(): Promise<void> {
+  return pressButton('Tap anywhere to close');
+}
+
+/** Starts and ends on the Chart. The default `lostDate` is today. */
+export async function recordLostTooth(toothName: string, lostDate?: string): Promise<void> {
+  await openTooth(toothName);
+  await selectOption('Lost');
+  if (lostDate) await pickDate('Came out on', lostDate);
+  await pressButton('Save and celebrate');
+  await closeCelebration();
+}
+
+/** Starts and ends on the Chart. */
+export async function undoToothLoss(toothName: string): Promise<void> {
+  await openTooth(toothName);
+  await pressButton('Delete this record');
+  await pressButton('Delete');
+}
