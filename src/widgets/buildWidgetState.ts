@@ -32,16 +32,17 @@ export interface WidgetInput {
 export function buildWidgetState(input: WidgetInput): WidgetState {
   const { journal, entitlement, now, toothCharacter, localization } = input;
   const lockedContent = buildLockedContent(localization);
-  if (!isPlusActive(entitlement, now)) {
-    return { toothCharacter, content: lockedContent, expiresAt: null, lockedContent };
+  const baseState = { toothCharacter, lockedContent, expiresAt: null };
+  // This precedes the tier check, because the Paywall cannot open before onboarding.
+  if (!journal) {
+    const message = localization.t('widgets.noChild');
+    return { ...baseState, content: buildMessageContent(message, localization) };
   }
+  if (!isPlusActive(entitlement, now)) return { ...baseState, content: lockedContent };
   return {
-    toothCharacter,
-    content: journal
-      ? buildJournalContent(journal, localization)
-      : buildMessageContent(localization.t('widgets.noChild'), localization),
+    ...baseState,
+    content: buildJournalContent(journal, localization),
     expiresAt: entitlement.willAutoRenew ? null : entitlement.expiresAt,
-    lockedContent,
   };
 }
 

@@ -8,7 +8,7 @@ import { WidgetText } from './WidgetText';
 /** The length of the shorter edge at which the text has a scale of 1. */
 const BASE_EDGE = 190;
 /** The height of the text row at a scale of 1, and the least that three lines need. */
-const TEXT_HEIGHT = { base: 64, minimum: 52 };
+const TEXT_HEIGHT = { base: 70, minimum: 56 };
 
 /** The picture above the text, which would hide the smile if it lay over the photo. */
 export function CompactLayout({ entry, width, height }: WidgetViewProps) {

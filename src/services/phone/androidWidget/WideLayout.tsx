@@ -7,7 +7,7 @@ import { WidgetPicture, type WidgetViewProps } from './WidgetPicture';
 import { WidgetText } from './WidgetText';
 
 /** The widget size at which the text has a scale of 1. */
-const BASE_SIZE = { width: 320, height: 160 };
+const BASE_SIZE = { width: 320, height: 168 };
 const MINIMUM_DETAIL_HEIGHT = 140;
 const MAXIMUM_PICTURE_FRACTION = 0.44;
 
