@@ -4,11 +4,9 @@ import { api, toQueryFn } from './api';
 import { cacheEntitlement } from './cacheEntitlement';
 import type { StoreContext } from './storeContext';
 
-export type CheckoutRequest = { type: 'purchase'; productId: ProductId } | { type: 'restore' };
-
-type StoreFailure = 'offline' | 'unavailable';
 type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'declined' | 'offline';
-type RestoreOutcome = 'restored' | 'nothingToRestore' | 'pending' | 'cancelled' | StoreFailure;
+type RestoreOutcome =
+  'restored' | 'nothingToRestore' | 'pending' | 'cancelled' | 'offline' | 'unavailable';
 export type CheckoutOutcome = PurchaseOutcome | RestoreOutcome;
 
 function isOfflineError(error: unknown): boolean {
@@ -18,11 +16,11 @@ function isOfflineError(error: unknown): boolean {
 async function getProducts(
   { services }: StoreContext,
   _input: void,
-): Promise<{ products: Product[]; failure?: StoreFailure }> {
+): Promise<{ products: Product[]; isOffline: boolean }> {
   try {
-    return { products: await services.billing.getProducts() };
+    return { products: await services.billing.getProducts(), isOffline: false };
   } catch (error) {
-    return { products: [], failure: isOfflineError(error) ? 'offline' : 'unavailable' };
+    return { products: [], isOffline: isOfflineError(error) };
   }
 }
 
@@ -40,7 +38,7 @@ async function purchaseProduct(
   }
 }
 
-async function restorePurchases(context: StoreContext): Promise<RestoreOutcome> {
+async function restorePurchases(context: StoreContext, _input: void): Promise<RestoreOutcome> {
   try {
     const result = await context.services.billing.restore();
     if (result.status !== 'completed') return result.status;
@@ -51,18 +49,14 @@ async function restorePurchases(context: StoreContext): Promise<RestoreOutcome> 
   }
 }
 
-function runCheckout(context: StoreContext, request: CheckoutRequest): Promise<CheckoutOutcome> {
-  return request.type === 'purchase'
-    ? purchaseProduct(context, request.productId)
-    : restorePurchases(context);
-}
-
 export const billingApi = api.injectEndpoints({
   endpoints: (build) => ({
     // Prices and trial eligibility can change between two openings of the Paywall.
     getProducts: build.query({ queryFn: toQueryFn(getProducts), keepUnusedDataFor: 0 }),
-    runCheckout: build.mutation({ queryFn: toQueryFn(runCheckout) }),
+    purchaseProduct: build.mutation({ queryFn: toQueryFn(purchaseProduct) }),
+    restorePurchases: build.mutation({ queryFn: toQueryFn(restorePurchases) }),
   }),
 });
 
-export const { useGetProductsQuery, useRunCheckoutMutation } = billingApi;
+export const { useGetProductsQuery, usePurchaseProductMutation, useRestorePurchasesMutation } =
+  billingApi;

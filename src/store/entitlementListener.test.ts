@@ -12,8 +12,7 @@ function isPlus(store: AppStore): boolean {
 }
 
 function purchaseLifetime(store: AppStore) {
-  const { runCheckout } = billingApi.endpoints;
-  return store.dispatch(runCheckout.initiate({ type: 'purchase', productId: 'lifetime' })).unwrap();
+  return store.dispatch(billingApi.endpoints.purchaseProduct.initiate('lifetime')).unwrap();
 }
 
 it('grants on launch a purchase that completed while the app was closed', async () => {

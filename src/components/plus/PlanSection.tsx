@@ -6,9 +6,8 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 
 import { ListRow, ListSection } from '../ui/List';
-import { CheckoutNotice } from './CheckoutNotice';
+import { RestoreRow } from './RestoreRow';
 import { useActiveProductType } from './useActiveProductType';
-import { useCheckout } from './useCheckout';
 import { useManagePurchase } from './useManagePurchase';
 import { usePaywall } from './usePaywall';
 import { usePlanName } from './usePlanName';
@@ -17,25 +16,23 @@ import { YearlyRenewalNotice } from './YearlyRenewalNotice';
 export function PlanSection() {
   const { t } = useTranslation();
   const productType = useActiveProductType();
-  const checkout = useCheckout();
   const openPaywall = usePaywall();
   const managePurchase = useManagePurchase();
-
-  function showPlans() {
-    checkout.clearOutcome();
-    openPaywall();
-  }
 
   return (
     <>
       <ListSection title={t('plan.title')}>
         {productType === 'none' ? (
-          <ListRow icon="star-outline" label={t('plan.getPlus')} onPress={showPlans} />
+          <ListRow icon="star-outline" label={t('plan.getPlus')} onPress={openPaywall} />
         ) : (
           <ActivePlanRow />
         )}
         {productType === 'yearly' && (
-          <ListRow icon="infinite-outline" label={t('plan.switchToLifetime')} onPress={showPlans} />
+          <ListRow
+            icon="infinite-outline"
+            label={t('plan.switchToLifetime')}
+            onPress={openPaywall}
+          />
         )}
         <ListRow
           icon="card-outline"
@@ -43,14 +40,8 @@ export function PlanSection() {
           // A subscription with a payment problem gives no Plus, and is repaired on its page.
           onPress={() => managePurchase(productType === 'lifetime' ? 'lifetime' : 'yearly')}
         />
-        <ListRow
-          icon="refresh-outline"
-          label={t('plan.restore')}
-          value={checkout.runningRequestType && t('checkout.restoring')}
-          onPress={() => checkout.runRequest({ type: 'restore' })}
-        />
+        <RestoreRow />
       </ListSection>
-      <CheckoutNotice outcome={checkout.outcome} />
       <YearlyRenewalNotice />
     </>
   );

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { closeScreen } from '@/components/closeScreen';
-import { CheckoutNotice } from '@/components/plus/CheckoutNotice';
-import { type Checkout, useCheckout } from '@/components/plus/useCheckout';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useGetProductsQuery } from '@/store/billingApi';
 import { SPACING } from '@/theme/metrics';
 
+import { CheckoutNotice } from './CheckoutNotice';
 import { PaywallLinks } from './PaywallLinks';
 import { ProductOption } from './ProductOption';
 import { ProductsSkeleton } from './ProductsSkeleton';
 import { PurchaseButton } from './PurchaseButton';
+import { type Checkout, useCheckout } from './useCheckout';
 
 /** `isUpgrade` offers Lifetime alone, to someone who has Yearly. */
 export function CheckoutPanel({ isUpgrade }: { isUpgrade: boolean }) {
@@ -55,7 +55,9 @@ function CheckoutStep({ isUpgrade, checkout }: { isUpgrade: boolean; checkout: C
   if (!selectedProduct) {
     return (
       <>
-        <CheckoutNotice outcome={checkout.outcome ?? data.failure} />
+        <CheckoutNotice
+          outcome={checkout.outcome ?? (data.isOffline ? 'offline' : 'unavailable')}
+        />
         <Button label={t('common.retry')} icon="refresh" onPress={reloadProducts} />
       </>
     );
@@ -69,7 +71,7 @@ function CheckoutStep({ isUpgrade, checkout }: { isUpgrade: boolean; checkout: C
             key={product.id}
             product={product}
             isSelected={product === selectedProduct}
-            isDisabled={checkout.runningRequestType !== undefined}
+            isDisabled={checkout.isPurchasing}
             onSelect={() => setSelectedIndex(index)}
           />
         ))}

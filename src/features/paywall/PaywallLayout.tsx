@@ -19,22 +19,21 @@ const TALL_WINDOW_HEIGHT = 780;
 interface PaywallLayoutProps extends PropsWithChildren {
   title: string;
   subtitle: string;
-  /** Gives the free height to the header, rather than to `children`. */
-  isHeaderExpanded?: boolean;
+  hasLargeMascot?: boolean;
 }
 
 export function PaywallLayout({
   title,
   subtitle,
-  isHeaderExpanded = false,
+  hasLargeMascot = false,
   children,
 }: PaywallLayoutProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const topInset = useModalTopInset();
   const bottomInset = useSafeAreaInsets().bottom;
-  const regularMascotWidth = height < TALL_WINDOW_HEIGHT ? 72 : 148;
-  const mascotWidth = isHeaderExpanded ? height * 0.27 : regularMascotWidth;
+  const regularMascotWidth = height < TALL_WINDOW_HEIGHT ? 72 : 164;
+  const mascotWidth = hasLargeMascot ? height * 0.27 : regularMascotWidth;
 
   return (
     <View style={styles.screen}>
@@ -46,12 +45,9 @@ export function PaywallLayout({
       </View>
       <ScrollView
         bounces={false}
-        contentContainerStyle={[styles.grow, { paddingBottom: bottomInset }]}
+        contentContainerStyle={[styles.scrollContent, { paddingBottom: bottomInset }]}
       >
-        <NightSky
-          starfieldHeight={mascotWidth}
-          style={[styles.header, isHeaderExpanded && styles.grow]}
-        >
+        <NightSky starfieldHeight={mascotWidth - SPACING.sm} style={styles.header}>
           <AnimatedMascot width={mascotWidth} />
           <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>
             {title}
@@ -60,7 +56,7 @@ export function PaywallLayout({
             {subtitle}
           </Text>
         </NightSky>
-        <View style={[styles.content, !isHeaderExpanded && styles.grow]}>{children}</View>
+        <View style={styles.content}>{children}</View>
       </ScrollView>
     </View>
   );
@@ -68,7 +64,7 @@ export function PaywallLayout({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  grow: { flexGrow: 1 },
+  scrollContent: { flexGrow: 1 },
   statusBar: { backgroundColor: NIGHT_COLORS.background },
   closeButton: {
     position: 'absolute',
@@ -78,6 +74,7 @@ const styles = StyleSheet.create({
     backgroundColor: NIGHT_GRADIENT[1],
   },
   header: {
+    flexGrow: 3,
     justifyContent: 'center',
     gap: 2,
     padding: SPACING.lg,
@@ -85,6 +82,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.sheet,
   },
   content: {
+    flexGrow: 2,
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.gutter,

@@ -2,18 +2,18 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Checkout } from '@/components/plus/useCheckout';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/theme/metrics';
 
+import type { Checkout } from './useCheckout';
+
 export function PaywallLinks({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
-  const isRestoring = checkout.runningRequestType === 'restore';
   return (
     <View style={styles.links}>
       <TextButton
-        label={isRestoring ? t('checkout.restoring') : t('paywall.restore')}
-        onPress={() => checkout.runRequest({ type: 'restore' })}
+        label={checkout.isRestoring ? t('checkout.restoring') : t('paywall.restore')}
+        onPress={checkout.restorePurchases}
       />
       <TextButton label={t('paywall.terms')} onPress={() => router.navigate('/legal/terms')} />
       <TextButton label={t('paywall.privacy')} onPress={() => router.navigate('/legal/privacy')} />

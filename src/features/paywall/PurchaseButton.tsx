@@ -1,25 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Checkout } from '@/components/plus/useCheckout';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { Product } from '@/services/billing';
 import { SPACING } from '@/theme/metrics';
 
 import { describeProduct } from './describeProduct';
+import type { Checkout } from './useCheckout';
 
 export function PurchaseButton({ product, checkout }: { product: Product; checkout: Checkout }) {
   const { t } = useTranslation();
   const { buttonLabel, terms } = describeProduct(product, t);
-  const isPurchasing = checkout.runningRequestType === 'purchase';
+  const { isPurchasing, isRestoring, purchaseProduct } = checkout;
   return (
     <>
       <Button
         label={isPurchasing ? t('paywall.waitingForStore') : buttonLabel}
         isLoading={isPurchasing}
-        isDisabled={checkout.runningRequestType === 'restore'}
-        onPress={() => checkout.runRequest({ type: 'purchase', productId: product.id })}
+        isDisabled={isRestoring}
+        onPress={() => purchaseProduct(product.id)}
         style={styles.button}
       />
       <Text variant="caption" color="textSecondary" align="center">

@@ -31,4 +31,6 @@ export function PurchaseSuccess() {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACING.xl, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg, paddingBottom: SPACING.sm },
+});

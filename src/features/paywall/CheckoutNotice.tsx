@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { CheckoutOutcome } from '@/store/billingApi';
-
-import { Notice } from '../ui/Notice';
-import { useAnnouncement } from '../ui/useAnnouncement';
 
 const NOTICE_PROPS = {
   offline: { tone: 'warning', icon: 'cloud-offline-outline' },

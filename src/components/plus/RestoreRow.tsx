@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRestorePurchasesMutation } from '@/store/billingApi';
+
+import { ListRow } from '../ui/List';
+import { showToast } from '../ui/Toast';
+import { useAsyncAction } from '../useAsyncAction';
+
+export function RestoreRow() {
+  const { t } = useTranslation();
+  const [restorePurchases] = useRestorePurchasesMutation();
+
+  const restoreAction = useAsyncAction(async () => {
+    const outcome = await restorePurchases().unwrap();
+    if (outcome === 'cancelled') return;
+    showToast(`${t(`checkout.${outcome}.title`)}\n${t(`checkout.${outcome}.message`)}`);
+  });
+
+  return (
+    <ListRow
+      icon="refresh-outline"
+      label={t('plan.restore')}
+      value={restoreAction.isRunning ? t('checkout.restoring') : undefined}
+      onPress={restoreAction.run}
+    />
+  );
+}
