@@ -1,0 +1,58 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, openTooth, pressButton } from '@test/actions';
+import { closePaywall, purchasePlus } from '@test/paywallActions';
+import { renderApp } from '@test/renderApp';
+import { MILA, type TestDevice } from '@test/testDevice';
+
+const TOOTH_NAME = 'Lower left central incisor';
+const STORY = 'In an apple';
+
+describe('adding a second photo on the free tier', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    const teeth = { lowerLeftCentralIncisor: { lostDate: '2024-06-01', photoCount: 1 } };
+    device = await renderApp({ children: [{ ...MILA, teeth }] });
+    await openTooth(TOOTH_NAME);
+    await enterText('How it came out', STORY);
+    await pressButton('Take photo');
+  });
+
+  it('opens the Paywall instead of the camera', () => {
+    expect(screen.getByText('Add more photos of this tooth with Plus')).toBeOnTheScreen();
+    expect(device.imagePicker.pickImages).not.toHaveBeenCalled();
+  });
+
+  it('keeps the draft when the Paywall is closed', async () => {
+    await closePaywall('Close');
+
+    expect(screen.getByLabelText('How it came out')).toHaveDisplayValue(STORY);
+  });
+
+  it('opens no camera when the Paywall is closed', async () => {
+    await closePaywall('Close');
+
+    expect(device.imagePicker.pickImages).not.toHaveBeenCalled();
+  });
+
+  it('holds the camera back on iOS while the Paywall slides away', async () => {
+    await pressButton('Start free trial');
+
+    await pressButton('Continue');
+
+    expect(device.imagePicker.pickImages).toHaveBeenCalledTimes(
+      process.env.EXPO_OS === 'ios' ? 0 : 1,
+    );
+  });
+
+  it('saves the photo together with the draft after a purchase', async () => {
+    await purchasePlus();
+    await pressButton('Save');
+
+    await openTooth(TOOTH_NAME);
+
+    expect(screen.getByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('How it came out')).toHaveDisplayValue(STORY);
+  });
+});

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { listChildren } from '@/db/childRepository';
+import { enterText, openTab, pickDate, pressButton } from '@test/actions';
+import { purchasePlus } from '@test/paywallActions';
+import { renderApp } from '@test/renderApp';
+import { readDatabase, type TestDevice } from '@test/testDevice';
+
+describe('adding a second child on the free tier', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await renderApp();
+    await openTab('Children');
+    await pressButton('Add a child');
+  });
+
+  it('opens the Paywall', () => {
+    expect(screen.getByText('Add a brother or sister with Plus')).toBeOnTheScreen();
+  });
+
+  it('saves the child after a purchase', async () => {
+    await purchasePlus();
+    await enterText('Name', 'Noah');
+    await pickDate('Birthday', '2020-09-02');
+    await pressButton('Save');
+
+    expect(await readDatabase(device, listChildren)).toMatchObject([
+      { name: 'Mila' },
+      { name: 'Noah' },
+    ]);
+  });
+});

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { listChildren } from '@/db/childRepository';
+import { enterText, openTab, pickDate, pressButton } from '@test/actions';
+import { CHILD_WITH_THREE_TEETH, getRenderedPageTexts } from '@test/keepsakeActions';
+import { launchApp } from '@test/renderApp';
+import { createTestDevice, readDatabase, type TestDevice } from '@test/testDevice';
+
+describe('in airplane mode with a cached Lifetime entitlement', () => {
+  let device: TestDevice;
+
+  beforeEach(async () => {
+    device = await createTestDevice({ plan: 'lifetime', children: [CHILD_WITH_THREE_TEETH] });
+    device.billing.setOptions({ connection: 'offline' });
+    await launchApp(device);
+  });
+
+  it('saves a second child', async () => {
+    await openTab('Children');
+    await pressButton('Add a child');
+    await enterText('Name', 'Noah');
+    await pickDate('Birthday', '2020-09-02');
+    await pressButton('Save');
+
+    expect(await readDatabase(device, listChildren)).toHaveLength(2);
+  });
+
+  it('makes the book', async () => {
+    await openTab('Keepsakes');
+    await openTab('Book');
+
+    await pressButton('Save PDF');
+
+    expect(getRenderedPageTexts(device)).toHaveLength(4);
+  });
+
+  it('shows the offline message on Restore', async () => {
+    await openTab('Settings');
+
+    await pressButton('Restore purchase');
+
+    expect(screen.getByText(/^Connect to buy/)).toBeOnTheScreen();
+  });
+
+  it('keeps the plan after that Restore', async () => {
+    await openTab('Settings');
+
+    await pressButton('Restore purchase');
+
+    expect(screen.getByText('Yours to keep')).toBeOnTheScreen();
+  });
+});
