@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -43,6 +44,10 @@ export function getDateParts(date: CalendarDate) {
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalInstant(endDate), toLocalInstant(startDate));
+}
+
+export function addDaysToDate(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(toLocalInstant(date), dayCount));
 }
 
 export function addYearsToDate(date: CalendarDate, yearCount: number): CalendarDate {

@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import type { Age } from '../domain/age';
+import { type Age, calculateAge } from '../domain/age';
 import type { CalendarDate, TimeOfDay } from '../domain/calendarDate';
 import { FALLBACK_CURRENCY } from '../domain/currency';
 import type { DeviceLocale } from '../domain/deviceLocale';
 import { getLanguageCode, type Language } from '../domain/language';
 import { formatMoney } from '../domain/money';
 import type { LostTooth } from '../domain/tooth';
+
+type LossDate = Pick<LostTooth, 'lostDate' | 'isLostDateApproximate'>;
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
@@ -31,6 +33,12 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
     ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   });
 
+  const formatLostDate = ({ lostDate, isLostDateApproximate }: LossDate) =>
+    isLostDateApproximate
+      ? t('dates.approximate', { monthYear: formatMonthYear(lostDate) })
+      : formatDate(lostDate);
+  const formatAge = ({ years, months }: Age) => t('age.short', { years, months });
+
   return {
     locale,
     uses24HourClock,
@@ -46,12 +54,15 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
     /** "8:00 PM" */
     formatTime: (time: TimeOfDay) => formatTime('2000-01-01', time),
     /** "June 15, 2024" or "about June 2024" */
-    formatLostDate: (tooth: Pick<LostTooth, 'lostDate' | 'isLostDateApproximate'>) =>
-      tooth.isLostDateApproximate
-        ? t('dates.approximate', { monthYear: formatMonthYear(tooth.lostDate) })
-        : formatDate(tooth.lostDate),
+    formatLostDate,
+    /** "June 15, 2024 · 6 y 3 m" */
+    formatLostDateAndAge: (tooth: LossDate, birthDate: CalendarDate) =>
+      t('common.dateAndAge', {
+        date: formatLostDate(tooth),
+        age: formatAge(calculateAge(birthDate, tooth.lostDate)),
+      }),
     /** "6 y 3 m" */
-    formatAge: ({ years, months }: Age) => t('age.short', { years, months }),
+    formatAge,
     /** "6 years, 3 months" */
     formatLongAge(age: Age) {
       const years = t('age.years', { count: age.years });

@@ -1,4 +1,9 @@
-import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import {
+  type BaseQueryApi,
+  createApi,
+  fakeBaseQuery,
+  type QueryReturnValue,
+} from '@reduxjs/toolkit/query/react';
 
 import { type ErrorDetails, toErrorDetails } from '@/domain/errors';
 
@@ -20,11 +25,16 @@ export function getTeethTag(childId: string | undefined) {
   return { type: 'Teeth', id: childId } as const;
 }
 
+type QueryFn<Result, Input> = (
+  input: Input,
+  queryApi: BaseQueryApi,
+) => Promise<QueryReturnValue<Result, ErrorDetails, undefined>>;
+
 /** Adapts `operation` to RTK Query. Whatever it throws reaches the screen as `ErrorDetails`. */
 export function toQueryFn<Result, Input = void>(
   operation: (context: StoreContext, input: Input) => Promise<Result>,
-) {
-  return async (input: Input, { extra, dispatch, getState, endpoint }: BaseQueryApi) => {
+): QueryFn<NoInfer<Result>, NoInfer<Input>> {
+  return async (input, { extra, dispatch, getState, endpoint }) => {
     const context = {
       ...(extra as StoreDependencies),
       dispatch,

@@ -58,9 +58,4 @@ export const draftApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetInterruptedDraftQuery,
-  useSaveDraftMutation,
-  useCreateDraftPhotoMutation,
-  useDiscardDraftMutation,
-} = draftApi;
+export const { useGetInterruptedDraftQuery } = draftApi;

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     minHeight: 80,
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyNotice } from '@/components/plus/ReadOnlyNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { ReminderPermissionNotice } from '@/components/ReminderPermissionNotice';
 import { Button } from '@/components/ui/Button';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { getChartHint } from '@/domain/chartHint';
@@ -44,6 +45,7 @@ function ChartContent({ child, teeth }: { child: Child; teeth: Tooth[] }) {
 
   return (
     <>
+      {hint.type === 'toothNight' && <ReminderPermissionNotice tooth={hint.tooth} />}
       <ChartCard child={child} teeth={teeth} />
       <HintCard hint={hint} />
       {showsEarlierTeethButton && (

@@ -4,6 +4,7 @@ import {
   router,
   Stack,
   ThemeProvider as NavigationThemeProvider,
+  usePathname,
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, use, useEffect, useMemo } from 'react';
@@ -45,6 +46,8 @@ export function RootLayout() {
   const navigationTheme = useNavigationTheme();
   const hasChildren = useChildren().length > 0;
   const isRestoring = use(IsRestoringContext);
+  // Welcome stays beneath an import, because on iOS an open modal cannot become the first screen.
+  const isImporting = usePathname() === '/import';
 
   useAppActivation();
 
@@ -64,13 +67,14 @@ export function RootLayout() {
           <Stack.Screen name="celebration" options={FULL_SCREEN_OPTIONS} />
           <Stack.Screen name="child-form" options={MODAL_OPTIONS} />
           <Stack.Screen name="letter" options={MODAL_OPTIONS} />
+          <Stack.Screen name="letter-text" options={MODAL_OPTIONS} />
           <Stack.Screen name="share-card" options={MODAL_OPTIONS} />
           <Stack.Screen name="paywall" options={MODAL_OPTIONS} />
           <Stack.Screen name="export" options={MODAL_OPTIONS} />
           <Stack.Screen name="about" options={MODAL_OPTIONS} />
           <Stack.Screen name="legal/[page]" options={MODAL_OPTIONS} />
         </Stack.Protected>
-        <Stack.Protected guard={!hasChildren}>
+        <Stack.Protected guard={!hasChildren || isImporting}>
           <Stack.Screen name="welcome" />
           <Stack.Screen name="first-child" />
         </Stack.Protected>

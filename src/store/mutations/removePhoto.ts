@@ -1,4 +1,5 @@
 import { insertUnreferencedFiles } from '@/db/fileRepository';
+import { deleteToothDraft } from '@/db/toothDraftRepository';
 import { listPhotos, replacePhotos } from '@/db/toothRecordRepository';
 import type { Tooth } from '@/domain/tooth';
 import { deleteUnreferencedFiles } from '@/photos/fileCleanup';
@@ -23,6 +24,8 @@ export async function removePhoto(
       .map((photo) => photo.fileUri);
     await replacePhotos(session, tooth.id, keptPhotos);
     await insertUnreferencedFiles(session, removedUris);
+    // A saved draft would bring the photo back without its file.
+    await deleteToothDraft(session, tooth.id);
     return removedUris;
   });
   await deleteUnreferencedFiles(database, services.files, fileUris);

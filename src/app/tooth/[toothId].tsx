@@ -1,0 +1,1 @@
+export { ToothDetailScreen as default } from '@/features/tooth/ToothDetailScreen';
