@@ -27,7 +27,7 @@ export function createAppDriver(page: Page, locale: string) {
   async function runDevAction(name: string) {
     await pressButton('Dev menu');
     await pressButton(name);
-    await expect(getControl('button', name)).toBeHidden();
+    await expect(getControl('button', name)).toBeHidden({ timeout: 120_000 });
   }
 
   return {

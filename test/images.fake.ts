@@ -18,7 +18,7 @@ export async function createImageFile(files: Files): Promise<string> {
 export function createFakeImagePicker(files: Files): jest.Mocked<ImagePicker> {
   return {
     pickImages: jest.fn(async (_source, _options) => ({
-      status: 'picked',
+      status: 'picked' as const,
       uris: [await createImageFile(files)],
     })),
     getPendingImageUris: jest.fn(async () => []),

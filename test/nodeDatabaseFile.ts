@@ -10,6 +10,7 @@ export function createNodeDatabaseFile(path: string): DatabaseFile {
       const sqlite = new Sqlite(path);
       // better-sqlite3 enables foreign keys by default, and a phone does not.
       sqlite.pragma('foreign_keys = OFF');
+      sqlite.pragma('synchronous = OFF');
       return {
         async executeQuery(sql, parameters) {
           const statement = sqlite.prepare<SqlValue[], SqlValue[]>(sql);

@@ -1,4 +1,4 @@
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus, BackHandler } from 'react-native';
@@ -31,7 +31,7 @@ export function waitForIdle(): Promise<void> {
 
 /** Starts the app with its real routes. An app that is running is stopped first, as on a restart. */
 export async function launchApp(services: Services, initialUrl = '/'): Promise<void> {
-  cleanup();
+  await cleanupAsync();
   await waitForIdle();
   jest
     .spyOn(AppState, 'addEventListener')

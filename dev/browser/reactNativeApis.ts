@@ -1,5 +1,10 @@
 import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
 
+// A text field draws its own focus border, and the browser's Switch ignores `thumbColor` when on.
+const STYLE_CORRECTIONS = `
+  input, textarea { outline: none }
+  div:has(+ input[role='switch']) { background-color: white !important }`;
+
 /** Defines the React Native functions that the app calls and react-native-web lacks. */
 export function defineMissingReactNativeApis(): void {
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
@@ -11,6 +16,5 @@ export function defineMissingReactNativeApis(): void {
         colorScheme === 'unspecified' ? 'light dark' : colorScheme;
     },
   });
-  // A text field draws its own focus border.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${STYLE_CORRECTIONS}</style>`);
 }

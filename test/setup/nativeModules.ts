@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './keepsakeModules';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),

@@ -1,0 +1,1 @@
+export { EarlierTeethScreen as default } from '@/features/earlierTeeth/EarlierTeethScreen';

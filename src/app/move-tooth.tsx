@@ -1,0 +1,1 @@
+export { MoveToothScreen as default } from '@/features/moveTooth/MoveToothScreen';
