@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { getJournalRows } from '@/db/backupRepository';
 import { getCachedEntitlement } from '@/db/entitlementRepository';
 import { getSettings } from '@/db/settingsRepository';
@@ -14,6 +11,7 @@ import {
   readJournal,
 } from '@test/backup/backupDevice';
 import { createSingleChildRows, FAMILY_ROWS } from '@test/backup/journalRows';
+import { readFixture } from '@test/backup/readFixture';
 import { editData, editDataText, editEntries } from '@test/backup/zipEditing';
 import type { FakeDocument } from '@test/documentPicker.fake';
 import { listFiles } from '@test/nodeFiles';
@@ -62,9 +60,7 @@ it.each<[string, BackupEdit]>([
 });
 
 it.each(['backup-v1.zip', 'backup-v1-zip64.zip'])('imports the fixture %s', async (name) => {
-  const bytes = readFileSync(join(__dirname, '../../test/fixtures', name));
-
-  const device = await importIntoNewDevice({ name, bytes });
+  const device = await importIntoNewDevice(readFixture(name));
 
   const { photos, ...rows } = FAMILY_ROWS;
   const jpegBase64: unknown = expect.stringMatching(/^\/9j\//);

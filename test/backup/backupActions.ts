@@ -1,0 +1,24 @@
+import { pressButton } from '../actions';
+import type { FakeDocument } from '../documentPicker.fake';
+import type { TestDevice } from '../testDevice';
+
+/** Starts on the first step of the import screen. */
+export async function chooseBackup(
+  { documentPicker }: TestDevice,
+  documents: readonly FakeDocument[],
+): Promise<void> {
+  documentPicker.setNextDocuments(documents);
+  await pressButton('Choose a backup');
+}
+
+/** Holds every call of `files[methodName]` back, and returns the function that lets them run. */
+export function blockFileMethod(
+  { files }: TestDevice,
+  methodName: 'readBytes' | 'writeBytes' | 'moveFile',
+): () => void {
+  const method = files[methodName].bind(files) as (...parameters: unknown[]) => Promise<never>;
+  let unblock = () => {};
+  const barrier = new Promise<void>((resolve) => (unblock = resolve));
+  files[methodName] = (...parameters: unknown[]) => barrier.then(() => method(...parameters));
+  return unblock;
+}
