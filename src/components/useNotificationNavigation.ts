@@ -14,7 +14,7 @@ export function useNotificationNavigation(): void {
       notifier.subscribeToPresses(async (toothId) => {
         const { error } = await activateChildOfTooth(toothId);
         // A delivered notification outlives a deleted child.
-        if (!error) router.push({ pathname: '/tooth/[toothId]', params: { toothId } });
+        if (!error) router.navigate({ pathname: '/tooth/[toothId]', params: { toothId } });
       }),
     [notifier, activateChildOfTooth],
   );

@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { ChildForm } from '@/components/children/ChildForm';
 import { useChildForm } from '@/components/children/useChildForm';
 import { closeScreen } from '@/components/closeScreen';
+import { usePaywall } from '@/components/plus/usePaywall';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import type { Child, ChildProfile } from '@/domain/child';
+import { canAddChild } from '@/domain/tierLimits';
 import { useAddChildMutation, useEditChildMutation } from '@/store/childrenApi';
+import { useAppSelector, useChildren } from '@/store/hooks';
+import { selectTier } from '@/store/selectors';
 import { useGetTeethQuery } from '@/store/teethApi';
 import { playHaptic } from '@/theme/haptics';
 
@@ -24,16 +28,23 @@ export function ChildEditor({ child }: { child?: Child }) {
   const form = useChildForm(child, teeth);
   const [addChild] = useAddChildMutation();
   const [editChild] = useEditChildMutation();
+  const canAdd = canAddChild(useAppSelector(selectTier), useChildren().length);
+  const openPaywall = usePaywall();
   const canLeaveRef = useRef(false);
 
   const saveAction = useAsyncAction(async (profile: ChildProfile) => {
-    // A press while the modal closes would add the child again.
-    if (canLeaveRef.current) return;
     await (child ? editChild({ childId: child.id, profile }) : addChild(profile)).unwrap();
     canLeaveRef.current = true;
     playHaptic('success');
     closeScreen();
   });
+
+  async function submitProfile(profile: ChildProfile) {
+    // A press while the modal closes would add the child again.
+    if (canLeaveRef.current) return;
+    if (child || canAdd) await saveAction.run(profile);
+    else openPaywall('addChild', () => saveAction.run(profile));
+  }
 
   return (
     <ModalScreen
@@ -44,7 +55,7 @@ export function ChildEditor({ child }: { child?: Child }) {
           <Button
             label={t('common.save')}
             isLoading={saveAction.isRunning}
-            onPress={form.handleSubmit(saveAction.run)}
+            onPress={() => form.handleSubmit(submitProfile)()}
           />
         </>
       }

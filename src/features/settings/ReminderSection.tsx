@@ -2,16 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { DatePickerSheet } from '@/components/dates/DatePickerSheet';
 import { Mascot } from '@/components/Mascot';
+import { PermissionNotice } from '@/components/PermissionNotice';
 import { ListSection, SwitchRow } from '@/components/ui/List';
-import { Notice } from '@/components/ui/Notice';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { useChangeSettings } from '@/components/useChangeSettings';
 import { toLocalInstant, toTimeOfDay } from '@/domain/calendarDate';
 import { TOOTH_CHARACTERS } from '@/domain/settings';
 import { useLocalization } from '@/i18n/LocalizationProvider';
-import { useServices } from '@/services/services';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday, selectToothCharacter } from '@/store/selectors';
 
@@ -19,7 +17,6 @@ import { SheetRow } from './SheetRow';
 
 export function ReminderSection() {
   const { t } = useTranslation();
-  const { system } = useServices();
   const changeSettings = useChangeSettings();
   const isEnabled = useAppSelector((state) => state.settings.reminderEnabled);
   const isDenied = useAppSelector((state) => state.runtime.isNotificationPermissionDenied);
@@ -36,13 +33,10 @@ export function ReminderSection() {
         <ToothCharacterRow />
       </ListSection>
       {isEnabled && isDenied && (
-        <Notice
-          tone="warning"
+        <PermissionNotice
           icon="notifications-off-outline"
           message={t('settings.notificationsDenied')}
-        >
-          <TextButton label={t('common.openSettings')} onPress={() => system.openSettings()} />
-        </Notice>
+        />
       )}
     </>
   );
