@@ -1,0 +1,37 @@
+import { recordLostTooth, undoToothLoss } from '@test/actions';
+import { renderApp } from '@test/renderApp';
+
+const TOOTH_NAME = 'Lower left central incisor';
+
+async function recordLossInAfternoon() {
+  const device = await renderApp({ now: '2024-06-15T15:00' });
+  await recordLostTooth(TOOTH_NAME);
+  return device;
+}
+
+describe('a tooth that is marked lost today at 15:00', () => {
+  it('fires no notification before 20:00', async () => {
+    const { notifier } = await recordLossInAfternoon();
+
+    jest.setSystemTime(new Date('2024-06-15T19:59:59'));
+
+    expect(notifier.getFiredNotifications()).toEqual([]);
+  });
+
+  it('fires a notification at 20:00', async () => {
+    const { notifier } = await recordLossInAfternoon();
+
+    jest.setSystemTime(new Date('2024-06-15T20:00'));
+
+    expect(notifier.getFiredNotifications()).toMatchObject([{ title: 'Tonight is tooth night' }]);
+  });
+
+  it('fires no notification when the loss is undone first', async () => {
+    const { notifier } = await recordLossInAfternoon();
+
+    await undoToothLoss(TOOTH_NAME);
+    jest.setSystemTime(new Date('2024-06-15T20:00'));
+
+    expect(notifier.getFiredNotifications()).toEqual([]);
+  });
+});
