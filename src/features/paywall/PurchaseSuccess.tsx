@@ -21,7 +21,7 @@ export function PurchaseSuccess() {
   useEffect(() => playHaptic('success'), []);
 
   return (
-    <PaywallLayout title={title} subtitle={t('paywall.success.message')} isHeaderExpanded>
+    <PaywallLayout title={title} subtitle={t('paywall.success.message')} hasLargeMascot>
       <Entrance style={styles.content}>
         <BenefitList isUnlocked />
         <YearlyRenewalNotice />
