@@ -1,5 +1,7 @@
 import type { ScreenScenario } from '../screenScenario';
 
+const COUNTDOWN_END_MS = 3100;
+
 export const showOnboarding: ScreenScenario = async (app, captureScreen) => {
   const { t } = app;
   await app.getControl('button', t('onboarding.start')).waitFor();
@@ -51,6 +53,7 @@ export const showNewLoss: ScreenScenario = async (app, captureScreen) => {
   await app.selectOption('EUR');
   await app.pressButton(t('tooth.saveAndCelebrate'));
   await app.getControl('heading', t('celebration.title', { name: 'Mila' })).waitFor();
+  await app.page.waitForTimeout(COUNTDOWN_END_MS);
   await captureScreen('celebration');
   await app.pressButton(t('celebration.close'));
   await captureScreen('chart-tooth-night');
@@ -119,5 +122,6 @@ export const showCompleteMouth: ScreenScenario = async (app, captureScreen) => {
   await app.pressButton(lastEntryName);
   await app.pressButton(t('tooth.replay'));
   await app.getControl('button', t('celebration.close')).waitFor();
+  await app.page.waitForTimeout(COUNTDOWN_END_MS);
   await captureScreen('celebration-twentieth');
 };

@@ -1,19 +1,15 @@
 import { type PropsWithChildren, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  type GestureResponderEvent,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type GestureResponderEvent, Pressable, useWindowDimensions, View } from 'react-native';
 
 import { findNearestTooth, MOUTH_SIZE, type Point } from '@/artwork/mouthGeometry';
 import { getToothNumber } from '@/domain/numbering';
 import type { Tooth } from '@/domain/tooth';
 import { useAppSelector } from '@/store/hooks';
 import { selectNumbering } from '@/store/selectors';
+import { createStyleHook } from '@/theme/createStyleHook';
 import { playHaptic } from '@/theme/haptics';
+import { RADIUS } from '@/theme/metrics';
 
 import { getToothFrame } from './getToothFrame';
 import { LooseTooth } from './LooseTooth';
@@ -34,6 +30,7 @@ interface MouthDiagramProps extends PropsWithChildren {
 
   onToothPress: (tooth: Tooth) => void;
   isToothDisabled?: (tooth: Tooth) => boolean;
+  selectedToothIds?: readonly string[];
 }
 
 /** The tappable mouth. `children` are shown in its middle. */
@@ -41,9 +38,11 @@ export function MouthDiagram({
   teeth,
   onToothPress,
   isToothDisabled,
+  selectedToothIds = [],
   children,
 }: MouthDiagramProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const numbering = useAppSelector(selectNumbering);
   const touchPointRef = useRef<Point | null>(null);
   const width = Math.min(useWindowDimensions().width - 2 * SIDE_MARGIN, MAX_WIDTH);
@@ -69,6 +68,7 @@ export function MouthDiagram({
     <Pressable
       accessible={false}
       focusable={false}
+      testID="mouth-diagram"
       onPressIn={saveTouchPoint}
       onPress={pressNearestTooth}
       style={styles.diagram}
@@ -93,15 +93,28 @@ export function MouthDiagram({
           })}
           disabled={isToothDisabled?.(tooth)}
           onPress={() => pressTooth(tooth)}
+          aria-selected={selectedToothIds.includes(tooth.id)}
           style={getToothFrame(tooth.position, scale, TOOTH_ELEMENT_SIZE * scale)}
-        />
+        >
+          {({ pressed }) =>
+            (pressed || selectedToothIds.includes(tooth.id)) && <View style={styles.ring} />
+          }
+        </Pressable>
       ))}
     </Pressable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   diagram: { alignSelf: 'center' },
   // A touch's location is relative to the view that was hit, which must be the diagram itself.
   drawing: { pointerEvents: 'none' },
-});
+  ring: {
+    flex: 1,
+    margin: -11,
+    borderRadius: RADIUS.pill,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
+  },
+}));

@@ -58,7 +58,7 @@ export function CelebrationContent({
         </Entrance>
         <Entrance delayMs={120} style={styles.statistics}>
           <View accessible style={styles.statistic}>
-            <Text variant="title" color="gold" align="center">
+            <Text variant="title" color="gold" align="center" style={styles.age}>
               {formatter.formatAge(calculateAge(child.birthDate, tooth.lostDate))}
             </Text>
             <Text variant="compact" align="center">
@@ -100,6 +100,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.lg,
     paddingHorizontal: SPACING.xl,
   },
+  age: { letterSpacing: 0.8 },
   titles: { gap: SPACING.xs },
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
   statistic: {

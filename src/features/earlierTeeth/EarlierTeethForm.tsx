@@ -144,6 +144,7 @@ function TeethSelector({ teeth, losses, onChange }: TeethSelectorProps) {
   return (
     <MouthDiagram
       teeth={previewTeeth}
+      selectedToothIds={losses.map((loss) => loss.toothId)}
       isToothDisabled={(tooth) => savedLossIds.includes(tooth.id)}
       onToothPress={toggleTooth}
     >

@@ -35,8 +35,8 @@ function ChildJournal({ child }: { child: Child }) {
   const recordsQuery = useGetLostToothRecordsQuery(child.id);
   const [viewedPhotoId, setViewedPhotoId] = useState<string | null>(null);
   const records = recordsQuery.currentData ?? [];
-  const photos = records.flatMap(({ tooth, photos }) =>
-    photos.map((photo) => ({ ...photo, tooth })),
+  const photos = records.flatMap((record) =>
+    record.photos.map((photo) => ({ ...photo, tooth: record.tooth })),
   );
   const viewerIndex = photos.findIndex((photo) => photo.id === viewedPhotoId);
 

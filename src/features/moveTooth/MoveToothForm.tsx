@@ -65,6 +65,7 @@ export function MoveToothForm({ source }: { source: Tooth }) {
         {(teeth) => (
           <MouthDiagram
             teeth={teeth.map(toPreviewTooth)}
+            selectedToothIds={target ? [target.id] : []}
             isToothDisabled={(tooth) => tooth.state !== 'in'}
             onToothPress={setSelectedTooth}
           >

@@ -76,7 +76,7 @@ const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   option: {
     flexGrow: 1,
-    minWidth: 68,
+    minWidth: '21%',
     alignItems: 'center',
     paddingHorizontal: 4,
     paddingVertical: 8,

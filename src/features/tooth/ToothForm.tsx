@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { markPosition } from '@/artwork/mouth';
 import { closeScreen } from '@/components/closeScreen';
+import { EmptyState } from '@/components/EmptyState';
 import { MouthDrawing } from '@/components/mouth/MouthDrawing';
 import { ReadOnlyNotice } from '@/components/plus/ReadOnlyNotice';
 import { ReminderPermissionNotice } from '@/components/ReminderPermissionNotice';
@@ -111,7 +112,12 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
       <ReminderPermissionNotice tooth={tooth} />
       <StatePicker form={form} tooth={tooth} isReadOnly={isReadOnly} />
       <DateFields form={form} limits={limits} isReadOnly={isReadOnly} />
-      {isLostState(state) && (
+      {state === 'in' || state === 'loose' ? (
+        <EmptyState
+          title={t(`tooth.waiting.${state}.title`)}
+          message={t(`tooth.waiting.${state}.message`)}
+        />
+      ) : (
         <>
           <PhotoSection form={form} record={record} picker={photoPicker} isReadOnly={isReadOnly} />
           <StoryField form={form} isReadOnly={isReadOnly} />
