@@ -65,19 +65,27 @@ function getGroupSeparator(locale: string): string | undefined {
   return /\D/.exec(new Intl.NumberFormat(locale).format(1_000_000))?.[0];
 }
 
-/** Accepts the code of `currency`, its symbols and their endings, such as "$" for "CA$". */
+/** Accepts the code and the symbols of `currency`, and the sign alone, such as "$" for "CA$". */
 function isCurrencySymbol(text: string, currency: string, locale: string): boolean {
   if (text === '') return true;
   const symbols = (['code', 'symbol', 'narrowSymbol'] as const).map((currencyDisplay) => {
     const format = new Intl.NumberFormat(locale, { style: 'currency', currency, currencyDisplay });
     return removeSpacing(format.format(0)).replace(/[\d.,]/g, '');
   });
-  return symbols.some((symbol) => symbol.toUpperCase().endsWith(text.toUpperCase()));
+  const signs = symbols.map((symbol) => symbol.replace(/^[A-Z]+/, ''));
+  return [...symbols, ...signs].some((symbol) => symbol.toUpperCase() === text.toUpperCase());
 }
 
-/** Maps full-width characters to ASCII and removes spaces and Swiss grouping apostrophes. */
+/**
+ * Maps full-width characters to ASCII and removes spaces. Between digits, a space or an apostrophe
+ * is removed only before a group of three, so that "2 50" is not read as 250.
+ */
 function removeSpacing(text: string): string {
-  return text.normalize('NFKC').replace(/[\s'’]/g, '');
+  return text
+    .normalize('NFKC')
+    .replace(/(\d)[\s'’](?=\d{3}(?!\d))/g, '$1')
+    .replace(/\s*([^\d\s])\s*/g, '$1')
+    .trim();
 }
 
 export function formatMoney(amountMinor: number, currency: string, locale: string): string {
