@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import { openTooth, pressButton, selectOption } from '@test/actions';
+import { renderApp } from '@test/renderApp';
+import { MILA, NOAH } from '@test/testDevice';
+import { INCISOR, readToothRecord } from '@test/toothFixtures';
+
+import type { ChildSeed } from '../../dev/seedChildren';
+
+const TEETH: ChildSeed['teeth'] = {
+  lowerLeftCentralIncisor: {
+    looseDate: '2024-05-01',
+    lostDate: '2024-05-20',
+    story: 'An apple',
+    photoCount: 1,
+    gifts: [{ type: 'money', amountMinor: 200, currency: 'EUR' }],
+  },
+  upperLeftCanine: { looseDate: '2024-06-01' },
+};
+
+async function openMoveScreen(sibling = NOAH) {
+  const device = await renderApp({
+    plan: 'lifetime',
+    children: [{ ...MILA, teeth: TEETH }, sibling],
+  });
+  await openTooth(INCISOR);
+  await pressButton('Wrong tooth? Move it');
+  return device;
+}
+
+it('moves the dates, story, photos and gifts to another tooth', async () => {
+  const device = await openMoveScreen();
+
+  await openTooth('Lower right central incisor');
+  await pressButton('Move here');
+
+  expect(await readToothRecord(device, 'lowerRightCentralIncisor')).toMatchObject({
+    tooth: { state: 'lost', looseDate: '2024-05-01', lostDate: '2024-05-20', story: 'An apple' },
+    photos: [{ order: 0 }],
+    gifts: [{ amountMinor: 200 }],
+  });
+});
+
+it('shows the first tooth as in again', async () => {
+  await openMoveScreen();
+
+  await openTooth('Lower right central incisor');
+  await pressButton('Move here');
+
+  expect(screen.getByRole('button', { name: `${INCISOR}, O, Baby tooth` })).toBeOnTheScreen();
+});
+
+it('shows the sibling’s Chart after a move to that child', async () => {
+  await openMoveScreen();
+
+  await selectOption('Noah');
+  await openTooth(INCISOR);
+  await pressButton('Move here');
+
+  expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+  expect(screen.getByRole('button', { name: `${INCISOR}, O, Lost` })).toBeOnTheScreen();
+});
+
+it('does not offer a tooth that has a record', async () => {
+  await openMoveScreen();
+
+  expect(screen.getByRole('button', { name: /^Upper left canine/ })).toBeDisabled();
+});
+
+it('refuses a sibling who was born after the dates', async () => {
+  await openMoveScreen({ name: 'Noah', birthDate: '2024-06-01' });
+
+  await selectOption('Noah');
+  await openTooth(INCISOR);
+  await pressButton('Move here');
+
+  expect(screen.getByText('This date is before the birthday, June 1, 2024.')).toBeOnTheScreen();
+});
