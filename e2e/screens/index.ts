@@ -4,6 +4,7 @@ import * as keepsakes from './keepsakes';
 import * as paywall from './paywall';
 import * as settings from './settings';
 import * as teeth from './teeth';
+import * as widgets from './widgets';
 
 export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
   ...teeth,
@@ -11,4 +12,5 @@ export const SCREEN_SCENARIOS: Record<string, ScreenScenario> = {
   ...paywall,
   ...keepsakes,
   ...backup,
+  ...widgets,
 };

@@ -20,8 +20,10 @@ import { settingsSlice } from './settingsSlice';
 import type { StoreContext } from './storeContext';
 import { createWidgetListener } from './widgetListener';
 
+const rootReducer = combineSlices(settingsSlice, entitlementSlice, runtimeSlice, api);
+
 export type AppStore = Awaited<ReturnType<typeof createStore>>;
-export type RootState = ReturnType<AppStore['getState']>;
+export type RootState = ReturnType<typeof rootReducer>;
 
 async function loadSettings(database: Database, deviceLocale: DeviceLocale): Promise<Settings> {
   const savedSettings = await database.read(findSettings);
@@ -38,7 +40,7 @@ export async function createStore(services: Services) {
   const listenerMiddleware = createListenerMiddleware();
 
   const store = configureStore({
-    reducer: combineSlices(settingsSlice, entitlementSlice, runtimeSlice, api),
+    reducer: rootReducer,
     preloadedState: {
       settings: await loadSettings(database, deviceState.deviceLocale),
       entitlement: await database.read(getCachedEntitlement),

@@ -11,7 +11,7 @@ import type { StoreContext } from '../storeContext';
 import { getEditableChild } from '../tierGuards';
 import { writeWithSettings } from '../writeWithSettings';
 
-interface AddEarlierTeethInput {
+export interface AddEarlierTeethInput {
   childId: string;
   losses: EarlierLoss[];
 }

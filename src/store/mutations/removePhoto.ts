@@ -6,7 +6,7 @@ import { deleteUnreferencedFiles } from '@/photos/fileCleanup';
 
 import type { StoreContext } from '../storeContext';
 
-interface RemovePhotoInput {
+export interface RemovePhotoInput {
   tooth: Pick<Tooth, 'id' | 'childId'>;
   photoId: string;
 }

@@ -34,8 +34,16 @@ export interface SaveToothInput {
   gifts: GiftFields[];
 }
 
+export interface SaveToothResult {
+  childId: string;
+  isNewLoss: boolean;
+}
+
 /** Replaces the tooth's fields, photos and gifts in one transaction. */
-export async function saveTooth(context: StoreContext, input: SaveToothInput) {
+export async function saveTooth(
+  context: StoreContext,
+  input: SaveToothInput,
+): Promise<SaveToothResult> {
   const now = context.services.clock.getNow();
   const fields = normalizeToothFields(input.fields);
   const isLost = isLostState(fields.state);
