@@ -2,6 +2,8 @@ import { Text } from 'react-native';
 
 import type { HtmlPreviewProps } from '@/services/htmlPreview';
 
+export const HTML_PREVIEW_TEST_ID = 'html-preview';
+
 const ENTITIES: Record<string, string> = { lt: '<', gt: '>', quot: '"', amp: '&' };
 
 /** Returns the text that a browser would show for `html`. */
@@ -14,6 +16,6 @@ export function extractText(html: string): string {
     .trim();
 }
 
-export function FakeHtmlPreview({ html, accessibilityLabel }: HtmlPreviewProps) {
-  return <Text aria-label={accessibilityLabel}>{extractText(html)}</Text>;
+export function FakeHtmlPreview({ html }: HtmlPreviewProps) {
+  return <Text testID={HTML_PREVIEW_TEST_ID}>{extractText(html)}</Text>;
 }

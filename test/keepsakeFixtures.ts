@@ -1,10 +1,18 @@
 import type { Child } from '@/domain/child';
+import type { DeviceLocale } from '@/domain/deviceLocale';
 import type { Book, Certificate, KeepsakeOptions, Letter } from '@/domain/keepsake';
 import { BOOK_TEMPLATE_ID } from '@/domain/keepsakeDoc';
 import type { Photo } from '@/domain/photo';
 import { INITIAL_TOOTH_FIELDS, type LostTooth } from '@/domain/tooth';
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 import type { LostToothRecord } from '@/domain/toothRecord';
+
+export const DEVICE_LOCALE: DeviceLocale = {
+  languageTags: [],
+  regionCode: null,
+  currencyCode: null,
+  uses24HourClock: null,
+};
 
 const TIMESTAMP = '2024-06-15T12:00:00.000Z';
 const OPTIONS: KeepsakeOptions = { paperSize: 'a4', language: 'en', toothCharacter: 'fairy' };
@@ -20,7 +28,7 @@ export function createNamedChild(name: string): Child {
   };
 }
 
-function createPhoto(toothId: string, order: number): Photo {
+export function createPhoto(toothId: string, order: number): Photo {
   const id = `${toothId}-photo-${order}`;
   return {
     id,

@@ -15,7 +15,7 @@ export function BrowserHtmlPreview({ html, accessibilityLabel, isInteractive }: 
         <iframe
           title={accessibilityLabel}
           srcDoc={html}
-          sandbox=""
+          sandbox="allow-same-origin"
           scrolling={isInteractive ? 'auto' : 'no'}
           tabIndex={isInteractive ? 0 : -1}
           style={{
@@ -23,6 +23,7 @@ export function BrowserHtmlPreview({ html, accessibilityLabel, isInteractive }: 
             width: viewportWidth,
             height: layout.height / scale,
             border: 0,
+            colorScheme: 'light',
             transform: `scale(${scale})`,
             transformOrigin: 'top left',
             pointerEvents: isInteractive ? 'auto' : 'none',

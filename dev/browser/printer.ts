@@ -1,3 +1,5 @@
+import { captureRef } from 'react-native-view-shot';
+
 import type { Files } from '@/services/files';
 import type { Printer } from '@/services/printer';
 
@@ -25,6 +27,18 @@ async function rasterizePage(source: Document, page: Element, width: number, hei
   return canvas.toDataURL('image/jpeg', 0.9);
 }
 
+/** Returns a copy without what html2canvas draws wrongly: a parent's transform and `object-fit`. */
+function mountCaptureCopy(element: HTMLElement): HTMLElement {
+  const copy = document.importNode(element, true);
+  for (const image of copy.querySelectorAll('img')) {
+    const replacement = document.createElement('div');
+    replacement.style.cssText = `position: absolute; inset: 0; background: url("${image.src}") center / cover`;
+    image.replaceWith(replacement);
+  }
+  copy.style.cssText += 'position: fixed; top: 0; z-index: -1';
+  return document.body.appendChild(copy);
+}
+
 /** A web page cannot print to a file, so these PDFs hold a picture of each page. */
 export function createBrowserPrinter(files: Files): Printer {
   return {
@@ -45,6 +59,17 @@ export function createBrowserPrinter(files: Files): Printer {
       const uri = `${files.cacheDirectory}Print/${crypto.randomUUID()}.pdf`;
       await files.writeBytes(uri, await pdf.save());
       return uri;
+    },
+
+    async renderJpeg({ current: element }, imageSize) {
+      if (!(element instanceof HTMLElement)) throw new Error('viewRef holds no mounted element');
+      const copy = mountCaptureCopy(element);
+      try {
+        const dataUri = await captureRef(copy, { ...imageSize, format: 'jpg', result: 'data-uri' });
+        return await files.readBytes(dataUri);
+      } finally {
+        copy.remove();
+      }
     },
 
     async printPdf(uri) {

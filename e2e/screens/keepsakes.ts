@@ -66,3 +66,28 @@ export const showBook: ScreenScenario = async (app, captureScreen) => {
   await waitForPreview(app, t('teeth.names.lowerLeftCentralIncisor'));
   await captureScreen('book-preview');
 };
+
+export const showEmptyKeepsakes: ScreenScenario = async (app, captureScreen) => {
+  await app.loadSampleFamily();
+  await app.pressButton(app.t('childSwitcher.title'));
+  await app.selectOption(/^Noah/);
+  for (const section of ['letters', 'certificates', 'book', 'cards'] as const) {
+    await openSection(app, section);
+    await captureScreen(`keepsakes-empty-${section}`);
+  }
+};
+
+export const showToothKeepsakes: ScreenScenario = async (app, captureScreen) => {
+  const { t } = app;
+  await app.loadCompleteFamily();
+  await app.openTooth(t('teeth.names.upperRightLateralIncisor'));
+  await app.pressButton(t('tooth.shareCard'));
+  await app.selectOption(t('keepsakes.card.designs.storybook'));
+  await captureScreen('card-modal');
+  await app.pressButton(t('common.close'));
+  await app.pressButton(t('common.forGrownUps'));
+  await app.pressControl('checkbox', t('gifts.types.letter'));
+  await app.pressButton(t('gifts.writeLetter'));
+  await waitForPreview(app, 'Maximiliana');
+  await captureScreen('letter-modal');
+};

@@ -9,7 +9,7 @@ export type PhotoServices = Pick<Services, 'files' | 'imageEncoder'>;
 /** 216 dots per inch. */
 const IMAGE_PIXELS_PER_CSS_PIXEL = 2.25;
 const JPEG_QUALITY = 0.7;
-/** A page has at most 420,000 CSS pixels of photos, so a whole book has under 18 MB of them. */
+/** A page has at most 420,000 CSS pixels of photos, so a whole book has about 18 MB at most. */
 const MAX_BASE64_LENGTH_PER_CSS_PIXEL = 2.1;
 /** A grainy photo compresses badly, and is encoded again at the next scale. */
 const SCALES = [1, 0.8, 0.6, 0.4];

@@ -1,8 +1,10 @@
-// Every font asset "downloads" to this small file, so documents are composed from real bytes.
-jest.mock('expo-asset/build/ExpoAsset', () => ({
-  downloadAsync: async () => `file://${__filename}`,
-}));
-
-jest.mock('react-native-view-shot', () => ({
-  captureRef: jest.fn(async () => Buffer.from('captured view').toString('base64')),
-}));
+// Every font asset resolves to this small file, so that reading a font succeeds.
+jest.mock('expo-asset', () => {
+  const expoAsset = jest.requireActual<typeof import('expo-asset')>('expo-asset');
+  expoAsset.Asset.prototype.downloadAsync = async function () {
+    this.localUri = `file://${__filename}`;
+    this.downloaded = true;
+    return this;
+  };
+  return expoAsset;
+});

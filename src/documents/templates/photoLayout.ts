@@ -15,11 +15,12 @@ const MAX_GRID_RATIO = 6 / 5;
 /** In a lower area, two rows would crop each photo to a sliver. */
 const MIN_GRID_HEIGHT = 400;
 
-/** A single photo keeps its own proportions as far as the area allows. */
+/** A single photo is not cropped, unless it is narrower than 3:4 or wider than 3:2. */
 function arrangeSingle(photo: Size, area: Size): PhotoSlot[] {
   const ratio = Math.min(Math.max(photo.width / photo.height, PORTRAIT_RATIO), LANDSCAPE_RATIO);
   const width = Math.min(area.width, area.height * ratio);
-  return [{ x: (area.width - width) / 2, y: 0, width, height: area.height }];
+  const height = Math.min(area.height, width / ratio);
+  return [{ x: (area.width - width) / 2, y: (area.height - height) / 2, width, height }];
 }
 
 /** Where the area is higher than the photos, they step down from left to right. */

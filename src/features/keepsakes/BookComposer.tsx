@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { DateField } from '@/components/dates/DateField';
 import { EmptyState } from '@/components/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { ListSection, SwitchRow } from '@/components/ui/List';
@@ -12,8 +10,8 @@ import { type Book, filterRecordsByDate, MAX_PHOTOS_PER_PAGE } from '@/domain/ke
 import { BOOK_TEMPLATE_ID } from '@/domain/keepsakeDoc';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-import { SPACING } from '@/theme/metrics';
 
+import { DateRow } from './DateRow';
 import { PrintPanel } from './printing/PrintPanel';
 import type { ToothSelection } from './toothSelection';
 import { useKeepsakeOptions } from './useKeepsakeOptions';
@@ -42,29 +40,19 @@ export function BookComposer({ child, records }: Omit<ToothSelection, 'record'>)
 
   return (
     <>
-      <View style={styles.dateRow}>
-        <View style={styles.dateField}>
-          <DateField
-            label={t('keepsakes.book.from')}
-            picker="wheels"
-            value={minDate}
-            range={{ minDate: child.birthDate, maxDate }}
-            trailing={false}
-            onChange={(date) => setChosenRange({ ...chosenRange, minDate: date })}
-          />
-        </View>
-        <View style={styles.dateField}>
-          <DateField
-            label={t('keepsakes.book.to')}
-            picker="wheels"
-            value={maxDate}
-            range={{ minDate, maxDate: latestDate }}
-            trailing={false}
-            onChange={(date) => setChosenRange({ ...chosenRange, maxDate: date })}
-          />
-        </View>
-      </View>
       <ListSection>
+        <DateRow
+          label={t('keepsakes.book.from')}
+          value={minDate}
+          range={{ minDate: child.birthDate, maxDate }}
+          onChange={(date) => setChosenRange({ ...chosenRange, minDate: date })}
+        />
+        <DateRow
+          label={t('keepsakes.book.to')}
+          value={maxDate}
+          range={{ minDate, maxDate: latestDate }}
+          onChange={(date) => setChosenRange({ ...chosenRange, maxDate: date })}
+        />
         <SwitchRow
           icon="gift-outline"
           label={t('keepsakes.book.includeGifts')}
@@ -98,8 +86,3 @@ export function BookComposer({ child, records }: Omit<ToothSelection, 'record'>)
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  dateRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  dateField: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/domain/paper';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 
-const MIN_HEIGHT = 250;
-const TOOLBAR_WIDTH = CONTROL_HEIGHT.minimum + SPACING.xs;
+const MIN_HEIGHT = 180;
+const TOOLBAR_WIDTH = CONTROL_HEIGHT.minimum + SPACING.sm;
 
 interface PreviewAreaProps {
   contentSize: Size;
@@ -18,21 +18,24 @@ interface PreviewAreaProps {
 /** Takes the screen's free height and centres a preview in it. */
 export function PreviewArea({ contentSize, toolbar, children }: PreviewAreaProps) {
   const [area, setArea] = useState<Size>({ width: MIN_HEIGHT, height: MIN_HEIGHT });
-  const availableWidth = area.width - (toolbar ? 2 * TOOLBAR_WIDTH : 0);
+  const availableWidth = area.width - (toolbar ? TOOLBAR_WIDTH : 0);
   const scale = Math.min(availableWidth / contentSize.width, area.height / contentSize.height);
 
   return (
     <View onLayout={(event) => setArea(event.nativeEvent.layout)} style={styles.area}>
-      <View style={styles.content}>
+      <View style={styles.row}>
+        <View style={styles.spacer} />
         {children({ width: contentSize.width * scale, height: contentSize.height * scale })}
+        <View style={[styles.spacer, Boolean(toolbar) && styles.toolbar]}>{toolbar}</View>
       </View>
-      <View style={styles.toolbar}>{toolbar}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, minHeight: MIN_HEIGHT },
-  content: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  toolbar: { alignSelf: 'flex-end', gap: SPACING.sm },
+  area: { flexGrow: 1, minHeight: MIN_HEIGHT, justifyContent: 'center' },
+  // In the normal flow, the content would stop the area from ever shrinking.
+  row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
+  spacer: { flex: 1 },
+  toolbar: { minWidth: TOOLBAR_WIDTH, alignItems: 'flex-end', gap: SPACING.sm },
 });

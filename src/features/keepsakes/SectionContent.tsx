@@ -15,12 +15,6 @@ import type { ToothSelection } from './toothSelection';
 
 export const KEEPSAKE_SECTIONS = ['letters', 'certificates', 'book', 'cards'] as const;
 
-const TOOTH_COMPOSERS = {
-  letters: LetterComposer,
-  certificates: CertificateComposer,
-  cards: CardComposer,
-};
-
 interface SectionContentProps extends Omit<ToothSelection, 'record'> {
   section: (typeof KEEPSAKE_SECTIONS)[number];
 }
@@ -50,12 +44,13 @@ export function SectionContent({ section, child, records }: SectionContentProps)
   if (section !== 'cards' && !isCoverOpen)
     return <PrivacyCover onOpen={() => setIsCoverOpen(true)} />;
 
-  const Composer = TOOTH_COMPOSERS[section];
   const selection = { child, record, records };
   return (
     <>
       <ToothPicker {...selection} onChange={setToothId} />
-      <Composer key={record.tooth.id} {...selection} />
+      {section === 'letters' && <LetterComposer key={record.tooth.id} {...selection} />}
+      {section === 'certificates' && <CertificateComposer {...selection} />}
+      {section === 'cards' && <CardComposer {...selection} />}
     </>
   );
 }

@@ -1,3 +1,5 @@
+import { PixelRatio, Platform } from 'react-native';
+
 import type { Printer } from '../printer';
 
 /** The code with which iOS rejects when its print dialog is cancelled. */
@@ -15,6 +17,21 @@ export const phonePrinter: Printer = {
       textZoom: 100,
     });
     return uri;
+  },
+
+  async renderJpeg(viewRef, { width, height }) {
+    const { captureRef } = await import('react-native-view-shot');
+    const { Buffer } = await import('buffer');
+    // view-shot takes its size in points on iOS and in pixels on Android.
+    const pixelsPerUnit = Platform.OS === 'ios' ? PixelRatio.get() : 1;
+    const base64 = await captureRef(viewRef, {
+      width: width / pixelsPerUnit,
+      height: height / pixelsPerUnit,
+      format: 'jpg',
+      quality: 0.92,
+      result: 'base64',
+    });
+    return new Uint8Array(Buffer.from(base64, 'base64'));
   },
 
   async printPdf(uri) {

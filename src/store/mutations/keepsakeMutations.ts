@@ -16,7 +16,7 @@ import { getCurrentTier } from '../tierGuards';
 
 export type OutputAction = 'print' | 'savePdf';
 
-interface OutputKeepsakeInput {
+export interface OutputKeepsakeInput {
   keepsake: Keepsake;
   /** The result of `composeKeepsake` for `keepsake`. */
   html: string;

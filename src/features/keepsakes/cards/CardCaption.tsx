@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { fitFontSize, type Typeface } from '@/documents/templates/textFitting';
-import { calculateAge } from '@/domain/age';
 import type { Child } from '@/domain/child';
 import type { LostTooth } from '@/domain/tooth';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -19,8 +18,7 @@ interface CardCaptionProps {
 
 export function CardCaption({ child, tooth, design }: CardCaptionProps) {
   const { t, formatter } = useLocalization();
-  const date = formatter.formatLostDate(tooth);
-  const age = formatter.formatAge(calculateAge(child.birthDate, tooth.lostDate));
+  const dateAndAge = formatter.formatLostDateAndAge(tooth, child.birthDate);
 
   // The card is an image of a fixed size, so its text shrinks to fit and ignores the system's scale.
   function getTextProps(
@@ -48,11 +46,7 @@ export function CardCaption({ child, tooth, design }: CardCaptionProps) {
         color="textSecondary"
         {...getTextProps(t(`teeth.names.${tooth.position}`), detailBox)}
       />
-      <Text
-        variant="bodyBold"
-        color="accent"
-        {...getTextProps(t('common.dateAndAge', { date, age }), detailBox)}
-      />
+      <Text variant="bodyBold" color="accent" {...getTextProps(dateAndAge, detailBox)} />
     </View>
   );
 }

@@ -15,15 +15,16 @@ import { SPACING } from '@/theme/metrics';
 import { PreviewArea } from '../PreviewArea';
 import { TemplateChips } from '../TemplateChips';
 import type { ToothSelection } from '../toothSelection';
-import { captureCard } from './captureCard';
 import { CARD_DESIGN_IDS, CARD_DESIGNS, type CardDesignId } from './cardDesigns';
 import { ShareCard } from './ShareCard';
 import { useCardPhoto } from './useCardPhoto';
 
+const IMAGE_SIZE = { width: 1080, height: 1350 };
+
 export function CardComposer({ child, record }: ToothSelection) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { files, sharing } = useServices();
+  const { files, printer, sharing } = useServices();
   const [designId, setDesignId] = useState<CardDesignId>('night');
   const photo = useCardPhoto(record.photos);
   const cardRef = useRef<View>(null);
@@ -31,7 +32,7 @@ export function CardComposer({ child, record }: ToothSelection) {
   const shareAction = useAsyncAction(async () => {
     const nameParts = [child.name, t('keepsakes.fileNames.card'), record.tooth.lostDate];
     const uri = getOutputUri(files, createFileName(nameParts, 'jpg'));
-    await files.writeBytes(uri, await captureCard(cardRef));
+    await files.writeBytes(uri, await printer.renderJpeg(cardRef, IMAGE_SIZE));
     await sharing.shareFile(uri, 'image/jpeg');
   });
 
@@ -45,18 +46,20 @@ export function CardComposer({ child, record }: ToothSelection) {
         onChange={setDesignId}
       />
       <PreviewArea contentSize={CARD_SIZE}>
-        {({ width }) => (
-          // A capture ignores the transform of a parent, so the image is the same on every screen.
-          <View style={[styles.preview, { transform: [{ scale: width / CARD_SIZE.width }] }]}>
-            <ShareCard
-              ref={cardRef}
-              child={child}
-              record={record}
-              design={CARD_DESIGNS[designId]}
-              photoUri={photo.uri}
-              onPhotoLoad={photo.markLoaded}
-              onPhotoError={photo.markFailed}
-            />
+        {(size) => (
+          <View style={[styles.preview, size]}>
+            {/* A capture ignores a parent's transform, so the image is the same on every screen. */}
+            <View style={{ transform: [{ scale: size.width / CARD_SIZE.width }] }}>
+              <ShareCard
+                ref={cardRef}
+                child={child}
+                record={record}
+                design={CARD_DESIGNS[designId]}
+                photoUri={photo.uri}
+                onPhotoLoad={photo.markLoaded}
+                onPhotoError={photo.markFailed}
+              />
+            </View>
           </View>
         )}
       </PreviewArea>
@@ -84,7 +87,11 @@ export function CardComposer({ child, record }: ToothSelection) {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  preview: { boxShadow: `0 8px 24px ${colors.shadow}` },
+  preview: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   shareButton: { flex: 1 },
 }));

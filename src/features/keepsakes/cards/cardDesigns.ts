@@ -38,7 +38,7 @@ export const CARD_DESIGNS: Record<CardDesignId, CardDesign> = {
     textAlign: 'left',
     panelStyle: { marginTop: 20, marginBottom: 8 },
     photoStyle: { borderRadius: 18 },
-    badgeStyle: { top: 12, left: 12, borderRadius: 12 },
+    badgeStyle: { top: 12, right: 12, borderRadius: 12 },
     mascotStyle: { top: 240, right: -14 },
   },
   snapshot: {
@@ -80,6 +80,6 @@ export const CARD_DESIGNS: Record<CardDesignId, CardDesign> = {
       borderColor: GOLD.base,
     },
     badgeStyle: { top: 252, borderRadius: 12 },
-    mascotStyle: { top: 196, right: -22 },
+    mascotStyle: { top: 168, right: -22 },
   },
 };

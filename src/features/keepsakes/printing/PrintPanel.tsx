@@ -25,6 +25,8 @@ export function PrintPanel({ keepsake, badgeLabel, editButton }: PrintPanelProps
   const { t } = useTranslation();
   const job = useKeepsakeJob(keepsake);
   const openPreview = () => job.startJob('preview');
+  // On a small screen the progress bar can be out of view, and a book takes several seconds.
+  const isComposingBook = keepsake.kind === 'book' && job.state.status === 'composing';
   const toolbar = (
     <>
       {editButton}
@@ -40,7 +42,7 @@ export function PrintPanel({ keepsake, badgeLabel, editButton }: PrintPanelProps
           <PageThumbnail
             keepsake={keepsake}
             size={size}
-            badgeLabel={badgeLabel}
+            badgeLabel={isComposingBook ? t('keepsakes.output.composing') : badgeLabel}
             onPress={openPreview}
           />
         )}
