@@ -1,3 +1,4 @@
+import { resolveLanguage } from '@/domain/language';
 import { readFixture } from '@test/backup/readFixture';
 import { editData, editEntries, flipBit, zipDocument } from '@test/backup/zipEditing';
 
@@ -10,6 +11,11 @@ async function deleteOnePhotoFile() {
   const cache = await caches.open('files');
   const request = (await cache.keys()).find(({ url }) => url.includes('/documents/photos/'));
   if (request) await cache.delete(request);
+}
+
+/** Makes export see photos of 100 MB, so that it writes a numbered set. */
+function overrideFileSizes() {
+  Object.defineProperty(Blob.prototype, 'size', { value: 100_000_000 });
 }
 
 export const showExport: ScreenScenario = async (app, captureScreen) => {
@@ -40,15 +46,28 @@ export const showExport: ScreenScenario = async (app, captureScreen) => {
   await app.pressButton(t('export.title'));
   await app.getControl('heading', t('export.ready.title')).waitFor();
   await captureScreen('export-missing-photo');
+  await app.pressButton(t('common.close'));
+
+  await page.evaluate(overrideFileSizes);
+  await app.pressButton(t('export.title'));
+  await app.pressButton(t('export.ready.sharePart', { partNumber: 1, partCount: 2 }));
+  await page.getByText(t('export.ready.sharePart', { partNumber: 2, partCount: 2 })).waitFor();
+  await captureScreen('export-parts');
 };
 
 export const showImport: ScreenScenario = async (app, captureScreen) => {
   const { t, page } = app;
+  // Import also restores the language.
+  const language = resolveLanguage([app.formatter.locale]);
+  const backup = await editData(BACKUP, (data) => ({
+    ...data,
+    settings: { ...data.settings, language },
+  }));
   await app.pressButton(t('onboarding.restore'));
   await captureScreen('import');
 
   const unblockWrites = await blockFileWrites(page);
-  await chooseBackup(app, t('import.intro.choose'), BACKUP);
+  await chooseBackup(app, t('import.intro.choose'), backup);
   await app.getControl('heading', t('import.checking')).waitFor();
   await captureScreen('import-progress');
   await unblockWrites();
@@ -61,7 +80,7 @@ export const showImport: ScreenScenario = async (app, captureScreen) => {
 
   await app.openTab(t('tabs.settings'));
   await app.pressButton(t('import.title'));
-  await chooseBackup(app, t('import.intro.choose'), BACKUP);
+  await chooseBackup(app, t('import.intro.choose'), backup);
   await app.getControl('heading', t('import.review.replaceTitle')).waitFor();
   await captureScreen('import-replace');
 };

@@ -5,6 +5,7 @@ import { KEEPSAKE_KINDS } from '@/domain/keepsakeDoc';
 import { LANGUAGES } from '@/domain/language';
 import { NUMBERINGS } from '@/domain/numbering';
 import { APPEARANCES, PAPER_SIZES, TOOTH_CHARACTERS } from '@/domain/settings';
+import { trimToNull } from '@/domain/text';
 import { TOOTH_STATES } from '@/domain/tooth';
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 
@@ -15,7 +16,12 @@ const MAX_PART_COUNT = 999;
 /** Ids appear in routes and links, so they hold no character that has a meaning there. */
 const id = z.string().check(z.regex(/^[\w-]{1,100}$/));
 const calendarDate = z.iso.date();
-const timestamp = z.iso.datetime();
+/** Stored in UTC, because SQL compares timestamps as text. */
+const timestamp = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((text) => new Date(text).toISOString()),
+);
+const optionalText = z.pipe(z.nullable(z.string()), z.transform(trimToNull));
 const nonNegativeInteger = z.int().check(z.nonnegative());
 const positiveInteger = z.int().check(z.positive());
 
@@ -37,7 +43,7 @@ const toothSchema = z.object({
   lostDate: z.nullable(calendarDate),
   isLostDateApproximate: z.boolean(),
   adultEruptedDate: z.nullable(calendarDate),
-  story: z.nullable(z.string()),
+  story: optionalText,
   reminderOverrideAt: z.nullable(timestamp),
   updatedAt: timestamp,
 });
@@ -58,7 +64,7 @@ const giftSchema = z.object({
   type: z.enum(GIFT_TYPES),
   amountMinor: z.nullable(nonNegativeInteger),
   currency: z.nullable(z.string().check(z.regex(/^[A-Z]{3}$/))),
-  presentText: z.nullable(z.string()),
+  presentText: optionalText,
   letterDocId: z.nullable(id),
 });
 
@@ -103,7 +109,7 @@ export const headerSchema = z.object({
 export const backupSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   exportedAt: timestamp,
-  children: z.array(childSchema),
+  children: z.array(childSchema).check(z.minLength(1)),
   teeth: z.array(toothSchema),
   photos: z.array(photoSchema),
   gifts: z.array(giftSchema),

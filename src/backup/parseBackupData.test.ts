@@ -23,7 +23,9 @@ function parseWithValue(path: string, value: unknown) {
 it.each<[path: string, description: string, value: unknown]>([
   ['schemaVersion', 'zero', 0],
   ['schemaVersion', 'missing', undefined],
+  ['exportedAt', 'not a timestamp', 'yesterday'],
   ['gifts', 'missing', undefined],
+  ['children', 'empty', []],
   ['children.0.id', 'a path', '../mila'],
   ['children.1.id', 'a duplicate', 'mila'],
   ['children.0.name', 'blank', '  '],
@@ -60,6 +62,16 @@ it.each<[path: string, description: string, value: unknown]>([
   expect(() => parseWithValue(path, value)).toThrow(
     new ImportRejectionError({ code: 'invalidData', location: `data.json: ${path}` }),
   );
+});
+
+it('converts a timestamp with an offset to UTC', () => {
+  const { exportedAt } = parseWithValue('exportedAt', '2024-06-15T14:30:00+05:30');
+
+  expect(exportedAt).toBe('2024-06-15T09:00:00.000Z');
+});
+
+it('reads an emptied text as null', () => {
+  expect(parseWithValue('gifts.2.presentText', '').gifts[2]?.presentText).toBeNull();
 });
 
 it('drops unknown fields', () => {

@@ -14,6 +14,7 @@ import {
   PAPER_SIZES,
   TOOTH_CHARACTERS,
 } from '@/domain/settings';
+import { trimToNull } from '@/domain/text';
 import { isToothLost, MAX_STORY_LENGTH, TOOTH_STATES } from '@/domain/tooth';
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 import { normalizeToothFields } from '@/domain/toothState';
@@ -46,7 +47,7 @@ const gift = fc
       amountMinor: fc.nat(MAX_AMOUNT_MINOR),
       currency: fc.constantFrom(...CURRENCIES),
     }),
-    fc.record({ type: fc.constant('present'), presentText: fc.option(text) }),
+    fc.record({ type: fc.constant('present'), presentText: text.map(trimToNull) }),
     fc.record({ type: fc.constant('letter') }),
   )
   .map((fields): GiftFields => ({ ...EMPTY_GIFT_FIELDS, ...fields }));

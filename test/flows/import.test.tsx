@@ -75,6 +75,17 @@ it('replaces the journal and ends on the Chart', async () => {
   expect(screen.getByRole('button', { name: toothName })).toBeOnTheScreen();
 });
 
+it('ends on the Chart when the screen is closed after a restore from Welcome', async () => {
+  const device = await renderApp({ children: [] });
+  await pressButton('Restore from a backup');
+  await chooseBackup(device, [readFixture()]);
+  await pressButton('Restore this backup');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('1 lost, 19 to go')).toBeOnTheScreen();
+});
+
 it('continues after "Export first"', async () => {
   const device = await openReview();
 

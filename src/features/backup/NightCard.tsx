@@ -8,7 +8,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { StatusText, type StatusTextProps } from './StatusText';
 
 /** The mascot's width as a fraction of the window's height. */
-const MASCOT_SCALE = { compact: 0.15, regular: 0.25 };
+const MASCOT_SCALE = { compact: 0.17, regular: 0.25 };
 
 interface NightCardProps extends StatusTextProps, PropsWithChildren {
   size?: keyof typeof MASCOT_SCALE;

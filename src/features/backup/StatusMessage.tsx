@@ -29,7 +29,14 @@ export function StatusMessage({ icon, tone, title, message, children }: StatusMe
 
 const useStyles = createStyleHook((colors) => ({
   container: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: SPACING.sm },
-  circle: { alignSelf: 'center', padding: SPACING.xl, borderRadius: RADIUS.pill },
+  circle: {
+    width: 96,
+    height: 96,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   accent: { backgroundColor: colors.accentSoft },
   danger: { backgroundColor: colors.dangerSoft },
 }));
