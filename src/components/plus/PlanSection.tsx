@@ -50,6 +50,7 @@ export function PlanSection() {
 function ActivePlanRow() {
   const { t, formatter } = useLocalization();
   const { productType, expiresAt, willAutoRenew } = useAppSelector((state) => state.entitlement);
+  const planName = usePlanName();
   const today = useAppSelector(selectToday);
 
   function describeStatus(): string {
@@ -63,5 +64,5 @@ function ActivePlanRow() {
     return t(willAutoRenew ? 'plan.status.renewsOn' : 'plan.status.endsOn', { date });
   }
 
-  return <ListRow icon="star" label={usePlanName()} value={describeStatus()} />;
+  return <ListRow icon="star" label={planName} value={describeStatus()} />;
 }

@@ -137,6 +137,17 @@ describe('purchase', () => {
     expect(await billing.purchase('lifetime')).toMatchObject(UNLOCKED);
   });
 
+  it('stays pending when a subscriber repeats a pending order for Lifetime', async () => {
+    const { billing, client } = createBilling();
+    client.launchPurchase.mockRejectedValue(createStoreError('PLAY_7'));
+    client.queryPurchases.mockResolvedValue([
+      YEARLY_PURCHASE,
+      { ...LIFETIME_PURCHASE, state: 'pending' },
+    ]);
+
+    expect(await billing.purchase('lifetime')).toEqual({ status: 'pending' });
+  });
+
   it('is not revoked by a refresh that started before it', async () => {
     const { billing, client } = createBilling();
     client.queryPurchases.mockReturnValueOnce(resolveAfter(5_000, []));

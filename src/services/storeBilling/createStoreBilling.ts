@@ -26,6 +26,12 @@ function waitForStore<Result>(query: Promise<Result>): Promise<Result> {
   return applyTimeout(query, STORE_TIMEOUT_MS, new BillingError('OFFLINE'));
 }
 
+/** Both stores report a dismissed sheet as an error. */
+function handleSheetError(error: unknown): BillingResult {
+  if (getFailureReason(error) !== 'cancelled') throwBillingError(error);
+  return { status: 'cancelled' };
+}
+
 /** Makes every billing decision for both stores; `client` only forwards calls. */
 export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
   let knownPurchases: StorePurchase[] = [];
@@ -79,21 +85,22 @@ export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
     return { status: 'completed', entitlement: await queryEntitlement() };
   }
 
-  /** Both stores report some ordinary outcomes of a sheet as errors. */
-  async function recoverFromSheetError(error: unknown): Promise<BillingResult> {
-    const reason = getFailureReason(error);
-    if (reason === 'cancelled') return { status: 'cancelled' };
-    if (reason !== 'alreadyOwned') throw error;
+  /** Play refuses to sell `productId` when the account owns it or has a pending order for it. */
+  async function recoverOwnedProduct(productId: ProductId, error: unknown): Promise<BillingResult> {
+    if (getFailureReason(error) !== 'alreadyOwned') throw error;
     const entitlement = await queryEntitlement();
-    // Play also counts a purchase that is still pending as owned.
-    return entitlement.isPlus ? { status: 'completed', entitlement } : { status: 'pending' };
+    return entitlement.productType === productId
+      ? { status: 'completed', entitlement }
+      : { status: 'pending' };
   }
 
   return {
     getProducts: () => queryProducts().catch(throwBillingError),
     purchase: (productId) =>
-      purchaseProduct(productId).catch(recoverFromSheetError).catch(throwBillingError),
-    restore: () => restorePurchases().catch(recoverFromSheetError).catch(throwBillingError),
+      purchaseProduct(productId)
+        .catch((error: unknown) => recoverOwnedProduct(productId, error))
+        .catch(handleSheetError),
+    restore: () => restorePurchases().catch(handleSheetError),
     getEntitlement: () => queryEntitlement().catch(throwBillingError),
     subscribe: (onPurchasesUpdated) => client.addListener('onPurchasesUpdated', onPurchasesUpdated),
     getManagementUrl: (productId) => MANAGEMENT_URLS[client.storeName][productId],
