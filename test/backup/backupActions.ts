@@ -16,9 +16,11 @@ export function blockFileMethod(
   { files }: TestDevice,
   methodName: 'readBytes' | 'writeBytes' | 'moveFile',
 ): () => void {
-  const method = files[methodName].bind(files) as (...parameters: unknown[]) => Promise<never>;
+  const method = files[methodName].bind(files) as (...parameters: unknown[]) => Promise<unknown>;
   let unblock = () => {};
   const barrier = new Promise<void>((resolve) => (unblock = resolve));
-  files[methodName] = (...parameters: unknown[]) => barrier.then(() => method(...parameters));
+  Object.assign(files, {
+    [methodName]: (...parameters: unknown[]) => barrier.then(() => method(...parameters)),
+  });
   return unblock;
 }

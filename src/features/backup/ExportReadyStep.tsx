@@ -75,7 +75,7 @@ export function ExportReadyStep({ backup, onShared }: ExportReadyStepProps) {
           {backupFiles.map((file) => (
             <ListRow
               key={file.uri}
-              icon={unsharedFiles.includes(file) ? 'document-outline' : 'checkmark-circle'}
+              icon={unsharedFiles.includes(file) ? 'document-outline' : 'document'}
               label={t('export.ready.part', getPartValues(file))}
               value={formatSize(file)}
               onPress={() => share.run(file)}

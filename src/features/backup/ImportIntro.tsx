@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { IconText } from '@/components/ui/IconText';
 import { SPACING } from '@/theme/metrics';
 
 import { NightCard } from './NightCard';
@@ -25,17 +24,11 @@ export function ImportIntro() {
       />
       <Card style={styles.hints}>
         {HINTS.map(({ name, icon }) => (
-          <View key={name} style={styles.hint}>
-            <Icon name={icon} />
-            <Text variant="compact">{t(`import.intro.${name}`)}</Text>
-          </View>
+          <IconText key={name} icon={icon} text={t(`import.intro.${name}`)} />
         ))}
       </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  hints: { gap: SPACING.md },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-});
+const styles = StyleSheet.create({ hints: { gap: SPACING.md } });
