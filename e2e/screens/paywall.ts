@@ -62,7 +62,6 @@ export const showPlans: ScreenScenario = async (app, captureScreen) => {
   const { t } = app;
   await loadLapsedFamily(app);
   await app.openTab(t('tabs.settings'));
-  await app.pressButton(t('plan.restore'));
   await scrollToText(app, t('plan.manage'));
   await captureScreen('plan-free');
   await app.pressButton(t('plan.getPlus'));
@@ -76,6 +75,10 @@ export const showPlans: ScreenScenario = async (app, captureScreen) => {
   await app.pressButton(t('paywall.lifetime.buy'));
   await app.getControl('heading', t('paywall.success.title')).waitFor();
   await captureScreen('paywall-upgrade-success');
+  await app.pressButton(t('paywall.success.continue'));
+  await scrollToText(app, t('plan.manage'));
+  await app.pressButton(t('plan.restore'));
+  await captureScreen('plan-restored');
 };
 
 export const showReadOnlyChart: ScreenScenario = async (app, captureScreen) => {

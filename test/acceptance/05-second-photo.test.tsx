@@ -10,6 +10,7 @@ const STORY = 'In an apple';
 
 describe('adding a second photo on the free tier', () => {
   let device: TestDevice;
+  const countCameraLaunches = () => device.imagePicker.pickImages.mock.calls.length;
 
   beforeEach(async () => {
     const teeth = { lowerLeftCentralIncisor: { lostDate: '2024-06-01', photoCount: 1 } };
@@ -21,7 +22,7 @@ describe('adding a second photo on the free tier', () => {
 
   it('opens the Paywall instead of the camera', () => {
     expect(screen.getByText('Add more photos of this tooth with Plus')).toBeOnTheScreen();
-    expect(device.imagePicker.pickImages).not.toHaveBeenCalled();
+    expect(countCameraLaunches()).toBe(0);
   });
 
   it('keeps the draft when the Paywall is closed', async () => {
@@ -33,7 +34,7 @@ describe('adding a second photo on the free tier', () => {
   it('opens no camera when the Paywall is closed', async () => {
     await closePaywall('Close');
 
-    expect(device.imagePicker.pickImages).not.toHaveBeenCalled();
+    expect(countCameraLaunches()).toBe(0);
   });
 
   it('holds the camera back on iOS while the Paywall slides away', async () => {
@@ -41,9 +42,7 @@ describe('adding a second photo on the free tier', () => {
 
     await pressButton('Continue');
 
-    expect(device.imagePicker.pickImages).toHaveBeenCalledTimes(
-      process.env.EXPO_OS === 'ios' ? 0 : 1,
-    );
+    expect(countCameraLaunches()).toBe(process.env.EXPO_OS === 'ios' ? 0 : 1);
   });
 
   it('saves the photo together with the draft after a purchase', async () => {
