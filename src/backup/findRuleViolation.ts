@@ -2,16 +2,15 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import { type Child, validateBirthDate, validateName } from '@/domain/child';
 import { type FairyGift, validateGift } from '@/domain/gift';
 import type { JournalRows } from '@/domain/journalRows';
+import { validateLetterBody } from '@/domain/keepsake';
 import {
   BOOK_TEMPLATE_ID,
   CERTIFICATE_TEMPLATE_IDS,
   type KeepsakeDoc,
   type KeepsakeKind,
   LETTER_TEMPLATE_IDS,
-  MAX_LETTER_LENGTH,
 } from '@/domain/keepsakeDoc';
 import type { Photo } from '@/domain/photo';
-import { countCharacters } from '@/domain/text';
 import { isToothLost, type Tooth, type ToothFields } from '@/domain/tooth';
 import { TOOTH_COUNT } from '@/domain/toothPositions';
 import { normalizeToothFields } from '@/domain/toothState';
@@ -72,7 +71,7 @@ export function findRuleViolation(rows: JournalRows, today: CalendarDate): strin
     if (toothId && teeth.get(toothId)?.childId !== childId) return 'toothId';
     if (!TEMPLATE_IDS[kind].includes(templateId)) return 'templateId';
     if ((kind === 'letter') !== (letter !== null)) return 'letter';
-    if (letter && countCharacters(letter.body) > MAX_LETTER_LENGTH) return 'letter.body';
+    if (letter && validateLetterBody(letter.body)) return 'letter.body';
   };
 
   function validateTable<Row extends { id: string }>(

@@ -4,6 +4,7 @@ import { AVATAR_COLOURS, normalizeName, validateName } from '@/domain/child';
 import { CURRENCIES } from '@/domain/currency';
 import { EMPTY_GIFT_FIELDS, type GiftFields } from '@/domain/gift';
 import type { JournalRows } from '@/domain/journalRows';
+import { validateLetterBody } from '@/domain/keepsake';
 import { type KeepsakeDoc, LETTER_TEMPLATE_IDS } from '@/domain/keepsakeDoc';
 import { LANGUAGES } from '@/domain/language';
 import { MAX_AMOUNT_MINOR } from '@/domain/money';
@@ -56,7 +57,7 @@ const letterFields = fc.record({
   templateId: fc.constantFrom(...LETTER_TEMPLATE_IDS),
   letter: fc.record(
     {
-      body: text,
+      body: text.filter((body) => !validateLetterBody(body)),
       language: fc.constantFrom(...LANGUAGES),
       toothCharacter: fc.constantFrom(...TOOTH_CHARACTERS),
     },
