@@ -18,6 +18,7 @@ import { BillingControls } from './BillingControls';
 import { replaceJournal } from './devActions';
 import { createCompleteFamily, createSampleFamily } from './sampleFamilies';
 import type { ChildSeed } from './seedChildren';
+import { useLanguagePreview } from './useLanguagePreview';
 
 const useAppStore = useStore.withTypes<AppStore>();
 
@@ -26,6 +27,8 @@ export function DevMenu({ billing }: { billing: FakeBilling }) {
   const styles = useStyles();
   const { context } = useAppStore();
   const [isOpen, setIsOpen] = useState(false);
+
+  useLanguagePreview(context);
 
   // The fake store is in memory, so after a reload it starts from the cached entitlement.
   useEffect(() => {

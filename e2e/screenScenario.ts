@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './appDriver';
+import { scaleTexts } from './layout/scaleTexts';
 
 /** Goes through a feature's screens in any language, and calls `captureScreen` in each state. */
 export type ScreenScenario = (
@@ -8,11 +9,17 @@ export type ScreenScenario = (
   captureScreen: (name: string) => Promise<void>,
 ) => Promise<void>;
 
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
+
 const SAMPLE_INTERVAL_MS = 150;
 
 function describeTextLayout(): string {
   const textElements = [...document.querySelectorAll('[dir=auto]')];
-  const pendingImages = [...document.images].filter((image) => !image.complete);
+  // An image below the viewport does not load until it is scrolled to.
+  const pendingImages = [...document.images].filter(
+    (image) =>
+      !image.complete && image.checkVisibility() && image.getBoundingClientRect().top < innerHeight,
+  );
   const positions = textElements.map((element) =>
     Math.round(element.getBoundingClientRect().y * 4),
   );
