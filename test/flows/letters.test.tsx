@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/db/settingsRepository';
 
@@ -172,7 +172,7 @@ describe('reopening', () => {
   it('shows a saved letter after Plus has lapsed', async () => {
     const device = await renderKeepsakes('Letters');
     await saveLetterText(BODY);
-    device.billing.setOwnedProduct('none');
+    await act(async () => device.billing.setOwnedProduct('none'));
 
     await relaunchOnLetter(device);
 
