@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 import { pressButton } from '@test/actions';
 import { renderApp } from '@test/renderApp';
 
-import { version } from '../../package.json';
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual<object>('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { version: '1.2.3' } },
+}));
 
 async function openLegalPage(title: string) {
   await renderApp({ initialUrl: '/about' });
@@ -16,7 +20,7 @@ it('shows the app’s version', async () => {
 
   await pressButton('About');
 
-  expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+  expect(screen.getByText('Version 1.2.3')).toBeOnTheScreen();
 });
 
 it('describes this platform’s device backup in the privacy policy', async () => {

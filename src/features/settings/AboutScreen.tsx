@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +9,6 @@ import { ListRow, ListSection } from '@/components/ui/List';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/theme/metrics';
-
-import { version } from '../../../package.json';
 
 const LEGAL_LINKS = [
   { page: 'privacy', icon: 'shield-checkmark-outline' },
@@ -28,7 +27,7 @@ export function AboutScreen() {
             {t('common.appName')}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
-            {t('about.version', { version })}
+            {t('about.version', { version: Constants.expoConfig?.version })}
           </Text>
         </View>
         <Text variant="compact" align="center">

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { LanguageSheet } from '@/components/LanguageSheet';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/List';
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useChangeSettings } from '@/components/useChangeSettings';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import { getToothNumber, NUMBERINGS } from '@/domain/numbering';
@@ -12,6 +11,7 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useAppSelector } from '@/store/hooks';
 import { selectNumbering } from '@/store/selectors';
 
+import { OptionRow } from './OptionRow';
 import { SheetRow } from './SheetRow';
 
 const APPEARANCE_ICONS: Record<Appearance, IconName> = {
@@ -45,16 +45,13 @@ function NumberingRow() {
     }),
   }));
   return (
-    <SheetRow icon="tooth-outline" label={t('numbering.title')} value={t(`numbering.${numbering}`)}>
-      {(sheetProps) => (
-        <OptionSheet
-          {...sheetProps}
-          options={options}
-          value={numbering}
-          onChange={(value) => changeSettings({ numbering: value })}
-        />
-      )}
-    </SheetRow>
+    <OptionRow
+      icon="tooth-outline"
+      label={t('numbering.title')}
+      options={options}
+      value={numbering}
+      onChange={(value) => changeSettings({ numbering: value })}
+    />
   );
 }
 
@@ -68,19 +65,12 @@ function AppearanceRow() {
     leading: <Icon name={APPEARANCE_ICONS[value]} />,
   }));
   return (
-    <SheetRow
+    <OptionRow
       icon="contrast-outline"
       label={t('settings.appearance.title')}
-      value={t(`settings.appearance.${appearance}`)}
-    >
-      {(sheetProps) => (
-        <OptionSheet
-          {...sheetProps}
-          options={options}
-          value={appearance}
-          onChange={(value) => changeSettings({ appearance: value })}
-        />
-      )}
-    </SheetRow>
+      options={options}
+      value={appearance}
+      onChange={(value) => changeSettings({ appearance: value })}
+    />
   );
 }

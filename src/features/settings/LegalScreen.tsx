@@ -5,31 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Text } from '@/components/ui/Text';
 
-import { PrivacySections, TermsSections } from './LegalSections';
+import { LegalSections } from './LegalSections';
 
-const PAGE_CONTENTS = {
-  privacy: PrivacySections,
-  terms: TermsSections,
-  // The license texts are evaluated only when their page opens.
-  licenses: lazy(async () => ({ default: (await import('./LicenseList')).LicenseList })),
-};
+const LEGAL_PAGES = ['privacy', 'terms', 'licenses'] as const;
 
-function isLegalPage(page: string): page is keyof typeof PAGE_CONTENTS {
-  return Object.hasOwn(PAGE_CONTENTS, page);
-}
+// The license texts are evaluated only when their page opens.
+const LicenseList = lazy(async () => ({ default: (await import('./LicenseList')).LicenseList }));
 
 export function LegalScreen() {
   const { t } = useTranslation();
-  const { page } = useLocalSearchParams<{ page: string }>();
-  if (!isLegalPage(page)) return <Redirect href="/about" />;
+  const params = useLocalSearchParams<{ page: string }>();
+  const page = LEGAL_PAGES.find((candidate) => candidate === params.page);
+  if (!page) return <Redirect href="/about" />;
 
-  const PageContent = PAGE_CONTENTS[page];
   return (
     <ModalScreen title={t(`legal.${page}.title`)}>
       <Text variant="bodyMedium">{t(`legal.${page}.introduction`)}</Text>
-      <Suspense>
-        <PageContent />
-      </Suspense>
+      <Suspense>{page === 'licenses' ? <LicenseList /> : <LegalSections page={page} />}</Suspense>
     </ModalScreen>
   );
 }

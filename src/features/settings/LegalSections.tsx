@@ -9,74 +9,48 @@ import { SPACING } from '@/theme/metrics';
 const isAndroid = Platform.OS === 'android';
 
 const PRIVACY_SECTIONS = [
-  { key: 'storage', icon: 'phone-portrait-outline' },
-  { key: 'tracking', icon: 'eye-off-outline' },
-  { key: 'photos', icon: 'camera-outline' },
-  { key: 'notifications', icon: 'notifications-outline' },
-  { key: 'purchases', icon: 'card-outline' },
-  { key: 'sharing', icon: 'share-outline' },
-  { key: isAndroid ? 'androidBackup' : 'iosBackup', icon: 'cloud-outline' },
-  { key: 'deletion', icon: 'trash-outline' },
-  { key: 'contact', icon: 'chatbubble-outline' },
+  { key: 'privacy.sections.storage', icon: 'phone-portrait-outline' },
+  { key: 'privacy.sections.tracking', icon: 'eye-off-outline' },
+  { key: 'privacy.sections.photos', icon: 'camera-outline' },
+  { key: 'privacy.sections.notifications', icon: 'notifications-outline' },
+  { key: 'privacy.sections.purchases', icon: 'card-outline' },
+  { key: 'privacy.sections.sharing', icon: 'share-outline' },
+  { key: isAndroid ? 'privacy.sections.androidBackup' : 'iosBackup', icon: 'cloud-outline' },
+  { key: 'privacy.sections.deletion', icon: 'trash-outline' },
+  { key: 'privacy.sections.contact', icon: 'chatbubble-outline' },
 ] as const;
 
 const TERMS_SECTIONS = [
-  { key: 'license', icon: 'people-outline' },
-  { key: 'content', icon: 'images-outline' },
-  { key: 'plans', icon: 'sparkles-outline' },
-  { key: 'subscription', icon: 'calendar-outline' },
-  { key: 'cancellation', icon: 'card-outline' },
-  { key: 'lapse', icon: 'hourglass-outline' },
-  { key: 'medical', icon: 'tooth-outline' },
-  { key: 'warranty', icon: 'shield-outline' },
-  { key: isAndroid ? 'androidStore' : 'iosStore', icon: 'storefront-outline' },
+  { key: 'terms.sections.license', icon: 'people-outline' },
+  { key: 'terms.sections.content', icon: 'images-outline' },
+  { key: 'terms.sections.plans', icon: 'sparkles-outline' },
+  { key: 'terms.sections.subscription', icon: 'calendar-outline' },
+  { key: 'terms.sections.cancellation', icon: 'card-outline' },
+  { key: 'terms.sections.lapse', icon: 'hourglass-outline' },
+  { key: 'terms.sections.medical', icon: 'tooth-outline' },
+  { key: 'terms.sections.warranty', icon: 'shield-outline' },
+  { key: isAndroid ? 'terms.sections.androidStore' : 'iosStore', icon: 'storefront-outline' },
 ] as const;
 
-export function PrivacySections() {
+export function LegalSections({ page }: { page: 'privacy' | 'terms' }) {
   const { t } = useTranslation();
+  const sections = page === 'privacy' ? PRIVACY_SECTIONS : TERMS_SECTIONS;
   return (
     <ListSection>
-      {PRIVACY_SECTIONS.map(({ key, icon }) => (
-        <LegalSection
-          key={key}
-          icon={icon}
-          title={t(`legal.privacy.sections.${key}.title`)}
-          body={t(`legal.privacy.sections.${key}.body`)}
-        />
+      {sections.map(({ key, icon }) => (
+        <View key={key} style={styles.section}>
+          <View style={styles.header}>
+            <Icon name={icon} size={20} />
+            <Text role="heading" variant="bodyBold">
+              {t(`legal.${key}.title`)}
+            </Text>
+          </View>
+          <Text variant="compact" color="textSecondary">
+            {t(`legal.${key}.body`)}
+          </Text>
+        </View>
       ))}
     </ListSection>
-  );
-}
-
-export function TermsSections() {
-  const { t } = useTranslation();
-  return (
-    <ListSection>
-      {TERMS_SECTIONS.map(({ key, icon }) => (
-        <LegalSection
-          key={key}
-          icon={icon}
-          title={t(`legal.terms.sections.${key}.title`)}
-          body={t(`legal.terms.sections.${key}.body`)}
-        />
-      ))}
-    </ListSection>
-  );
-}
-
-function LegalSection({ icon, title, body }: { icon: IconName; title: string; body: string }) {
-  return (
-    <View style={styles.section}>
-      <View style={styles.header}>
-        <Icon name={icon} size={20} />
-        <Text role="heading" variant="bodyBold">
-          {title}
-        </Text>
-      </View>
-      <Text variant="compact" color="textSecondary">
-        {body}
-      </Text>
-    </View>
   );
 }
 

@@ -4,7 +4,6 @@ import { DatePickerSheet } from '@/components/dates/DatePickerSheet';
 import { Mascot } from '@/components/Mascot';
 import { PermissionNotice } from '@/components/PermissionNotice';
 import { ListSection, SwitchRow } from '@/components/ui/List';
-import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Text } from '@/components/ui/Text';
 import { useChangeSettings } from '@/components/useChangeSettings';
 import { toLocalInstant, toTimeOfDay } from '@/domain/calendarDate';
@@ -13,6 +12,7 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday, selectToothCharacter } from '@/store/selectors';
 
+import { OptionRow } from './OptionRow';
 import { SheetRow } from './SheetRow';
 
 export function ReminderSection() {
@@ -77,23 +77,16 @@ function ToothCharacterRow() {
     leading: <Mascot toothCharacter={value} width={72} />,
   }));
   return (
-    <SheetRow
+    <OptionRow
       icon="sparkles-outline"
       label={t('settings.toothCharacter.title')}
-      value={t(`settings.toothCharacter.${toothCharacter}`)}
+      options={options}
+      value={toothCharacter}
+      onChange={(value) => changeSettings({ toothCharacter: value })}
     >
-      {(sheetProps) => (
-        <OptionSheet
-          {...sheetProps}
-          options={options}
-          value={toothCharacter}
-          onChange={(value) => changeSettings({ toothCharacter: value })}
-        >
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('settings.toothCharacter.hint')}
-          </Text>
-        </OptionSheet>
-      )}
-    </SheetRow>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('settings.toothCharacter.hint')}
+      </Text>
+    </OptionRow>
   );
 }

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/List';
 interface SheetRowProps {
   icon: IconName;
   label: string;
-  value: string;
+  value: string | undefined;
   children: (sheetProps: { title: string; isOpen: boolean; onClose: () => void }) => ReactNode;
 }
 
