@@ -2,7 +2,7 @@ import { listChildren } from '@/db/childRepository';
 import { remindersTable, teethTable } from '@/db/schema';
 import { getTooth, listTeeth } from '@/db/toothRepository';
 import { toCalendarDate } from '@/domain/calendarDate';
-import type { ToothFields } from '@/domain/tooth';
+import type { Tooth, ToothFields } from '@/domain/tooth';
 import type { ToothPosition } from '@/domain/toothPositions';
 import { childrenApi } from '@/store/childrenApi';
 import { celebrationEnded } from '@/store/runtimeSlice';
@@ -13,11 +13,6 @@ import { type DeviceOptions, MILA, NOAH } from './testDevice';
 import { activateStore, createTestStore, flushStore } from './testStore';
 
 export type ReminderDriver = Awaited<ReturnType<typeof createReminderDriver>>;
-
-interface ToothReference {
-  id: string;
-  childId: string;
-}
 
 async function waitForMutation(request: { unwrap(): Promise<unknown> }): Promise<void> {
   await request.unwrap();
@@ -31,17 +26,17 @@ export async function createReminderDriver(options?: DeviceOptions) {
   const { database } = store.context;
   const endpoints = { ...teethApi.endpoints, ...childrenApi.endpoints, ...settingsApi.endpoints };
 
-  function findTooth(childName: string, position: ToothPosition): Promise<ToothReference> {
+  function findTooth(childName: string, position: ToothPosition): Promise<Tooth> {
     return database.read(async (session) => {
       const child = (await listChildren(session)).find(({ name }) => name === childName);
       const teeth = child ? await listTeeth(session, child.id) : [];
       const tooth = teeth.find((candidate) => candidate.position === position);
       if (!tooth) throw new Error(`No child is named ${childName}`);
-      return { id: tooth.id, childId: tooth.childId };
+      return tooth;
     });
   }
 
-  async function saveTooth({ id: toothId }: ToothReference, changes: Partial<ToothFields>) {
+  async function saveTooth({ id: toothId }: Tooth, changes: Partial<ToothFields>) {
     const fields = {
       ...(await database.read((session) => getTooth(session, toothId))),
       ...changes,
@@ -62,13 +57,13 @@ export async function createReminderDriver(options?: DeviceOptions) {
     siblingTooth: await findTooth('Noah', 'upperLeftCanine'),
     saveTooth,
     endCelebration,
-    async recordLoss(tooth: ToothReference, changes?: Partial<ToothFields>) {
+    async recordLoss(tooth: Tooth, changes?: Partial<ToothFields>) {
       await saveTooth(tooth, { state: 'lost', lostDate: toCalendarDate(new Date()), ...changes });
       await endCelebration();
     },
-    undoLoss: (tooth: ToothReference) =>
+    undoLoss: (tooth: Tooth) =>
       waitForMutation(store.dispatch(endpoints.undoTooth.initiate({ ...tooth, state: 'lost' }))),
-    moveRecord(source: ToothReference, target: ToothReference) {
+    moveRecord(source: Tooth, target: Tooth) {
       const input = { sourceToothId: source.id, targetToothId: target.id };
       return waitForMutation(store.dispatch(endpoints.moveToothRecord.initiate(input)));
     },

@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { version } from '../../package.json';
 import type { AppDriver } from '../appDriver';
 import type { ScreenScenario } from '../screenScenario';
+import { loadLapsedFamily } from '../storeControls';
 
 /** Closes the sheet or modal that has `title`, and waits until it has gone. */
 async function closeOverlay(app: AppDriver, title: string) {
@@ -32,6 +34,15 @@ export const showChildWithLongName: ScreenScenario = async (app, captureScreen) 
   await captureScreen('children-long-name');
 };
 
+export const showReadOnlyChild: ScreenScenario = async (app, captureScreen) => {
+  const { t } = app;
+  await loadLapsedFamily(app);
+  await app.openTab(t('tabs.children'));
+  await captureScreen('children-read-only');
+  await app.pressButton(t('children.edit', { name: 'Noah' }));
+  await captureScreen('child-read-only');
+};
+
 export const showSettings: ScreenScenario = async (app, captureScreen) => {
   const { t } = app;
   await app.loadSampleFamily();
@@ -56,6 +67,7 @@ export const showSettings: ScreenScenario = async (app, captureScreen) => {
   await app.getControl('button', t('about.title')).scrollIntoViewIfNeeded();
   await captureScreen('settings-end');
   await app.pressButton(t('about.title'));
+  await app.page.getByText(t('about.version', { version })).waitFor();
   await captureScreen('about');
 
   for (const page of ['privacy', 'terms'] as const) {

@@ -1,3 +1,4 @@
+// This import must precede Notifee's, which reads the native module.
 import {
   emitBackgroundEvent,
   emitForegroundEvent,
@@ -170,13 +171,18 @@ describe('pending notifications', () => {
 });
 
 describe('subscribeToPresses', () => {
-  it.each([
-    ['foreground', emitForegroundEvent],
-    ['background', emitBackgroundEvent],
-  ])('reports a press in the %s', async (_appState, emitEvent) => {
+  it('reports a press in the foreground', async () => {
     const listener = await subscribeToPresses();
 
-    await emitEvent(PRESS_EVENT);
+    emitForegroundEvent(PRESS_EVENT);
+
+    expect(listener.mock.calls).toEqual([['tooth-1']]);
+  });
+
+  it('reports a press in the background', async () => {
+    const listener = await subscribeToPresses();
+
+    await emitBackgroundEvent(PRESS_EVENT);
 
     expect(listener.mock.calls).toEqual([['tooth-1']]);
   });
