@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/theme/metrics';
@@ -15,7 +15,10 @@ const PRIVACY_SECTIONS = [
   { key: 'privacy.sections.notifications', icon: 'notifications-outline' },
   { key: 'privacy.sections.purchases', icon: 'card-outline' },
   { key: 'privacy.sections.sharing', icon: 'share-outline' },
-  { key: isAndroid ? 'privacy.sections.androidBackup' : 'iosBackup', icon: 'cloud-outline' },
+  {
+    key: isAndroid ? 'privacy.sections.androidBackup' : 'privacy.sections.iosBackup',
+    icon: 'cloud-outline',
+  },
   { key: 'privacy.sections.deletion', icon: 'trash-outline' },
   { key: 'privacy.sections.contact', icon: 'chatbubble-outline' },
 ] as const;
@@ -29,7 +32,10 @@ const TERMS_SECTIONS = [
   { key: 'terms.sections.lapse', icon: 'hourglass-outline' },
   { key: 'terms.sections.medical', icon: 'tooth-outline' },
   { key: 'terms.sections.warranty', icon: 'shield-outline' },
-  { key: isAndroid ? 'terms.sections.androidStore' : 'iosStore', icon: 'storefront-outline' },
+  {
+    key: isAndroid ? 'terms.sections.androidStore' : 'terms.sections.iosStore',
+    icon: 'storefront-outline',
+  },
 ] as const;
 
 export function LegalSections({ page }: { page: 'privacy' | 'terms' }) {
