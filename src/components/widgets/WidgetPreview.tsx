@@ -13,6 +13,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 const PICTURE_SIZE = 132;
+const CLOCK_TIME = '20:00';
 
 export type WidgetLocation = 'homeScreen' | 'lockScreen';
 
@@ -36,7 +37,12 @@ export function WidgetPreview({ child, location }: { child: Child; location: Wid
       <NightSky starfieldHeight={0} style={styles.widget}>
         {location === 'lockScreen' ? (
           <View aria-hidden style={styles.lockScreen}>
-            <Text variant="bodyBold">{content.summary}</Text>
+            <Text variant="title" align="center">
+              {localization.formatter.formatTime(CLOCK_TIME)}
+            </Text>
+            <Text variant="bodyBold" align="center">
+              {content.summary}
+            </Text>
             {progressBar}
           </View>
         ) : (
@@ -70,5 +76,5 @@ const styles = StyleSheet.create({
   photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADIUS.control },
   texts: { flex: 1, paddingRight: SPACING.xs },
   progress: { marginVertical: SPACING.xs },
-  lockScreen: { minWidth: '50%', alignSelf: 'center', gap: SPACING.xs, marginVertical: SPACING.xl },
+  lockScreen: { minWidth: '50%', alignSelf: 'center', gap: SPACING.xs, marginVertical: SPACING.lg },
 });
