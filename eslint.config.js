@@ -56,6 +56,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      // `require` defers the evaluation of a locale, and of the dev entry's two sets of services.
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$', '[sS]ervices$'] }],
       // An async function without await turns a synchronous throw into a rejection.
       '@typescript-eslint/require-await': 'off',
       // TypeScript already checks what these rules check, and much faster.

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import type { AppDriver } from './appDriver';
-import { scaleTexts } from './layout/scaleTexts';
 
 /** Goes through a feature's screens in any language, and calls `captureScreen` in each state. */
 export type ScreenScenario = (

@@ -22,7 +22,6 @@ export const TABS = [
 ] as const;
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { height, bottom } = useTabBarLayout();
@@ -40,32 +39,47 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       style={[styles.container, { paddingBottom: bottom }]}
     >
       <Card role="tablist" style={[styles.bar, { height }]}>
-        {TABS.map(({ routeName, labelKey, icon }) => {
-          const isActive = routeName === activeRouteName;
-          const color = isActive ? 'accent' : 'textSecondary';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              label={t(labelKey)}
-              aria-selected={isActive}
-              // As in the system's tab bars, the labels keep their size and a long press enlarges one.
-              accessibilityShowsLargeContentViewer
-              accessibilityLargeContentTitle={t(labelKey)}
-              onPress={() => openTab(routeName)}
-              style={styles.tab}
-            >
-              <View collapsable={false} style={[styles.pill, isActive && styles.activePill]}>
-                <Icon name={icon} color={color} />
-              </View>
-              <Text allowFontScaling={false} numberOfLines={1} variant="footnote" color={color}>
-                {t(labelKey)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <TabButton
+            key={tab.routeName}
+            tab={tab}
+            isActive={tab.routeName === activeRouteName}
+            onPress={() => openTab(tab.routeName)}
+          />
+        ))}
       </Card>
     </LinearGradient>
+  );
+}
+
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ tab: { labelKey, icon }, isActive, onPress }: TabButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const color = isActive ? 'accent' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      label={t(labelKey)}
+      aria-selected={isActive}
+      // As in the system's tab bars, the labels keep their size and a long press enlarges one.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(labelKey)}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View collapsable={false} style={[styles.pill, isActive && styles.activePill]}>
+        <Icon name={icon} color={color} />
+      </View>
+      <Text allowFontScaling={false} numberOfLines={1} variant="footnote" color={color}>
+        {t(labelKey)}
+      </Text>
+    </Touchable>
   );
 }
 
