@@ -6,8 +6,8 @@ import { type Language, LANGUAGES } from '../src/domain/language';
 import type { Translations } from '../src/i18n/translations';
 
 /** Returns the texts that the operating system shows: app name, prompts and widget picker. */
-export function readNativeStrings(_language: Language): Translations['native'] {
-  const path = join(__dirname, '../src/locales/en/widgets.json');
+export function readNativeStrings(language: Language): Translations['native'] {
+  const path = join(__dirname, `../src/locales/${language}.json`);
   return (JSON.parse(readFileSync(path, 'utf8')) as Translations).native;
 }
 
