@@ -9,6 +9,11 @@ type Files = Parameters<ReturnType<Page['locator']>['setInputFiles']>[0];
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
+/** Matches a label that lists `firstItem` first. Playwright normalizes no-break spaces in labels. */
+export function matchFirstItem(firstItem: string): RegExp {
+  return new RegExp(`^${firstItem.replace(/\s/g, ' ')}, `);
+}
+
 /** Drives the preview by roles and labels. `t` gives the labels in the browser's `locale`. */
 export function createAppDriver(page: Page, locale: string) {
   const { t, formatter } = createLocalization(resolveLanguage([locale]), {
@@ -39,7 +44,7 @@ export function createAppDriver(page: Page, locale: string) {
     pressButton,
     selectOption: (name: Name) => pressControl('radio', name),
     openTab: (name: Name) => pressControl('tab', name),
-    openTooth: (toothName: string) => pressButton(new RegExp(`^${toothName}, `)),
+    openTooth: (toothName: string) => pressButton(matchFirstItem(toothName)),
     enterText: (label: Name, text: string) => getControl('textbox', label).fill(text),
     /** Both samples come with Plus Lifetime. */
     loadSampleFamily: () => runDevAction('Load a sample family'),

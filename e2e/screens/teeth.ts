@@ -1,3 +1,4 @@
+import { matchFirstItem } from '../appDriver';
 import type { ScreenScenario } from '../screenScenario';
 
 const COUNTDOWN_END_MS = 3100;
@@ -69,7 +70,7 @@ export const showJournal: ScreenScenario = async (app, captureScreen) => {
   await app.pressButton(t('journal.viewPhoto', { nthTooth: firstTooth }));
   await captureScreen('journal-photo');
   await app.pressButton(t('photos.close'));
-  await app.pressButton(new RegExp(`^${firstTooth}, `));
+  await app.pressButton(matchFirstItem(firstTooth));
   await app.getControl('button', t('tooth.lostDate')).waitFor();
   await captureScreen('tooth-adult');
   await app.pressButton(t('photos.label', { number: 2 }));
@@ -110,7 +111,7 @@ export const showCorrections: ScreenScenario = async (app, captureScreen) => {
 
 export const showCompleteMouth: ScreenScenario = async (app, captureScreen) => {
   const { t } = app;
-  const lastEntryName = new RegExp(`^${t('teeth.nth', { count: 20, ordinal: true })}, `);
+  const lastEntryName = matchFirstItem(t('teeth.nth', { count: 20, ordinal: true }));
   await app.loadCompleteFamily();
   await captureScreen('chart-complete');
   await app.pressButton(t('childSwitcher.title'));

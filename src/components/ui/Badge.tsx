@@ -17,10 +17,11 @@ export function Badge({ label, style }: { label: string; style?: StyleProp<ViewS
 
 const useStyles = createStyleHook((colors) => ({
   badge: {
+    flexShrink: 1,
     minWidth: 32,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 5,
-    borderRadius: RADIUS.pill,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.accentSoft,
   },
 }));

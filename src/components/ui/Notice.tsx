@@ -26,16 +26,17 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({ message, title, tone = 'info', icon, children }: NoticeProps) {
   const styles = useStyles();
   const isAlert = tone !== 'info';
+  const hasActions = Boolean(children);
   useAnnouncement(isAlert ? message : null);
   return (
-    <View style={[styles.notice, styles[tone]]}>
+    <View style={[styles.notice, styles[tone], hasActions && styles.noticeWithActions]}>
       <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
       <View style={styles.content}>
         {title !== undefined && <Text variant="compactBold">{title}</Text>}
         <Text role={isAlert ? 'alert' : undefined} variant="compact">
           {message}
         </Text>
-        {children !== undefined && <View style={styles.actions}>{children}</View>}
+        {hasActions && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -48,6 +49,8 @@ const useStyles = createStyleHook((colors) => ({
     padding: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  // A `TextButton` has space of its own below its text.
+  noticeWithActions: { paddingBottom: 4 },
   info: { backgroundColor: colors.accentSoft },
   warning: { backgroundColor: colors.goldSoft },
   error: { backgroundColor: colors.dangerSoft },
@@ -56,6 +59,5 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.xl,
-    marginBottom: -SPACING.sm,
   },
 }));

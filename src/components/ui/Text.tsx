@@ -17,7 +17,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TEXT_VARIANTS[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...props}
