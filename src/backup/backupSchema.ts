@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { GIFT_TYPES } from '@/domain/gift';
 import { KEEPSAKE_KINDS } from '@/domain/keepsakeDoc';
@@ -14,22 +14,23 @@ import { FORMAT_NAME, SCHEMA_VERSION } from './format';
 const MAX_PART_COUNT = 999;
 
 /** Ids appear in routes and links, so they hold no character that has a meaning there. */
-const id = z.string().check(z.regex(/^[\w-]{1,100}$/));
-const calendarDate = z.iso.date();
+const id = z.string().regex(/^[\w-]{1,100}$/);
+const calendarDate = z.string().date();
 /** Stored in UTC, because SQL compares timestamps as text. */
-const timestamp = z.pipe(
-  z.iso.datetime({ offset: true }),
-  z.transform((text) => new Date(text).toISOString()),
-);
-const optionalText = z.pipe(z.nullable(z.string()), z.transform(trimToNull));
-const nonNegativeInteger = z.int().check(z.nonnegative());
-const positiveInteger = z.int().check(z.positive());
+const timestamp = z
+  .string()
+  .datetime({ offset: true })
+  .pipe(z.coerce.date())
+  .transform((date) => date.toISOString());
+const optionalText = z.nullable(z.string()).transform(trimToNull);
+const nonNegativeInteger = z.number().int().safe().nonnegative();
+const positiveInteger = z.number().int().safe().positive();
 
 const childSchema = z.object({
   id,
   name: z.string(),
   birthDate: calendarDate,
-  colour: z.string().check(z.regex(/^#[0-9a-f]{6}$/i)),
+  colour: z.string().regex(/^#[0-9a-f]{6}$/i),
   createdAt: timestamp,
   sortOrder: nonNegativeInteger,
 });
@@ -51,7 +52,7 @@ const toothSchema = z.object({
 const photoSchema = z.object({
   id,
   toothId: id,
-  fileUri: z.string().check(z.startsWith('photos/')),
+  fileUri: z.string().startsWith('photos/'),
   width: positiveInteger,
   height: positiveInteger,
   takenAt: timestamp,
@@ -63,7 +64,7 @@ const giftSchema = z.object({
   toothId: id,
   type: z.enum(GIFT_TYPES),
   amountMinor: z.nullable(nonNegativeInteger),
-  currency: z.nullable(z.string().check(z.regex(/^[A-Z]{3}$/))),
+  currency: z.nullable(z.string().regex(/^[A-Z]{3}$/)),
   presentText: optionalText,
   letterDocId: z.nullable(id),
 });
@@ -90,7 +91,7 @@ const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   appearance: z.enum(APPEARANCES),
   reminderEnabled: z.boolean(),
-  reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }),
+  reminderTime: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   activeChildId: z.nullable(id),
   toothCharacter: z.nullable(z.enum(TOOTH_CHARACTERS)),
   paperSize: z.nullable(z.enum(PAPER_SIZES)),
@@ -109,7 +110,7 @@ export const headerSchema = z.object({
 export const backupSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   exportedAt: timestamp,
-  children: z.array(childSchema).check(z.minLength(1)),
+  children: z.array(childSchema).min(1),
   teeth: z.array(toothSchema),
   photos: z.array(photoSchema),
   gifts: z.array(giftSchema),
@@ -122,7 +123,7 @@ export type BackupData = z.infer<typeof backupSchema>;
 export const partSchema = z.object({
   backupId: id,
   partNumber: positiveInteger,
-  partCount: positiveInteger.check(z.maximum(MAX_PART_COUNT)),
+  partCount: positiveInteger.max(MAX_PART_COUNT),
 });
 
 export type PartInfo = z.infer<typeof partSchema>;

@@ -1,6 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { type Child, suggestColour, validateBirthDate, validateName } from '@/domain/child';
 import type { ErrorDetails } from '@/domain/errors';
@@ -19,12 +19,10 @@ export function useChildForm(child?: Child, teeth: readonly Tooth[] = []) {
   const getErrorMessage = useErrorMessage();
 
   const createFieldSchema = (validate: (value: string) => ErrorDetails | null) =>
-    z.string().check(
-      z.superRefine((value, context) => {
-        const violation = validate(value);
-        if (violation) context.addIssue(getErrorMessage(violation));
-      }),
-    );
+    z.string().superRefine((value, context) => {
+      const violation = validate(value);
+      if (violation) context.addIssue({ code: 'custom', message: getErrorMessage(violation) });
+    });
 
   const schema = z.object({
     name: createFieldSchema(validateName),
@@ -35,7 +33,7 @@ export function useChildForm(child?: Child, teeth: readonly Tooth[] = []) {
   });
 
   return useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: {
       name: child?.name ?? '',
       birthDate: child?.birthDate ?? '',

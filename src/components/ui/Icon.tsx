@@ -1,13 +1,12 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
 import { getToothSilhouetteSvg } from '@/artwork/toothSilhouette';
 import type { Colors } from '@/theme/colors';
+import { IconSet } from '@/theme/IconSet';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { Artwork } from './Artwork';
 
 /** Ionicons has no tooth, so that one icon is drawn in its style. */
-export type IconName = keyof typeof Ionicons.glyphMap | 'tooth-outline';
+export type IconName = keyof typeof IconSet.glyphMap | 'tooth-outline';
 
 interface IconProps {
   name: IconName;
@@ -20,5 +19,5 @@ export function Icon({ name, size = 22, color = 'accent' }: IconProps) {
   if (name === 'tooth-outline') {
     return <Artwork svg={getToothSilhouetteSvg('none', colors[color], 10)} width={size} />;
   }
-  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }

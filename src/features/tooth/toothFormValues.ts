@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { ErrorDetails } from '@/domain/errors';
 import { EMPTY_GIFT_FIELDS, type GiftFields, validateGift } from '@/domain/gift';

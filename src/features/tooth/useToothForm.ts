@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import * as z from 'zod/mini';
 
 import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ToothDateLimits } from '@/domain/toothValidation';
@@ -17,17 +16,15 @@ export function useToothForm(
   const { locale } = useFormatter();
   const getErrorMessage = useErrorMessage();
 
-  const schema = toothFormSchema.check(
-    z.superRefine((values, context) => {
-      for (const violation of listViolations(values, limits, locale)) {
-        context.addIssue({
-          code: 'custom',
-          path: [violation.field],
-          message: getErrorMessage(violation),
-        });
-      }
-    }),
-  );
+  const schema = toothFormSchema.superRefine((values, context) => {
+    for (const violation of listViolations(values, limits, locale)) {
+      context.addIssue({
+        code: 'custom',
+        path: [violation.field],
+        message: getErrorMessage(violation),
+      });
+    }
+  });
 
-  return useForm({ resolver: zodResolver(schema), defaultValues });
+  return useForm({ resolver: standardSchemaResolver(schema), defaultValues });
 }
