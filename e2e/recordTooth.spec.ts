@@ -88,3 +88,12 @@ test('a tap on the gum opens the nearest tooth', async ({ app, page }) => {
 
   await expect(app.getControl('heading', 'Upper right central incisor')).toBeVisible();
 });
+
+test('the viewer shows a photo over most of the screen', async ({ app, page }) => {
+  await startLossWithPhoto(app);
+
+  await app.pressButton('Photo 1');
+
+  const photo = page.getByRole('dialog').locator(PHOTO_SELECTOR);
+  await expect.poll(async () => (await photo.boundingBox())?.height).toBeGreaterThan(600);
+});

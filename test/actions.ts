@@ -43,7 +43,7 @@ export async function confirmPickerValue(value: string): Promise<void> {
 
 /** Taps a tooth on a mouth diagram. */
 export function openTooth(toothName: string): Promise<void> {
-  return pressButton(new RegExp(`^${toothName}, \\w+, `));
+  return pressButton(new RegExp(`^${toothName}, [^,]+, `));
 }
 
 export function closeCelebration(): Promise<void> {

@@ -63,6 +63,11 @@ function foldName(name: string): string {
   return normalizeName(name).replace(/[‘’]/g, "'").toUpperCase().normalize('NFKC');
 }
 
+/** A long name is shown one text size smaller. */
+export function isLongName(name: string): boolean {
+  return countCharacters(name) > 12;
+}
+
 export function getInitial(name: string): string {
   return (Array.from(normalizeName(name))[0] ?? '').toUpperCase();
 }

@@ -71,16 +71,14 @@ describe('moveToothRecord', () => {
     const { device, store, lostTooth, siblingTooth } = await createFamilyStore();
     const { id: toothId, childId, updatedAt: createdAt } = lostTooth;
     await store.context.database.write(async (session) =>
-      session
-        .insert(keepsakeDocsTable)
-        .values({
-          id: 'letter-1',
-          kind: 'letter',
-          templateId: 'firstTooth',
-          toothId,
-          childId,
-          createdAt,
-        }),
+      session.insert(keepsakeDocsTable).values({
+        id: 'letter-1',
+        kind: 'letter',
+        templateId: 'firstTooth',
+        toothId,
+        childId,
+        createdAt,
+      }),
     );
 
     await store.dispatch(

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Child } from '@/domain/child';
+import { type Child, isLongName } from '@/domain/child';
 import { useChildren } from '@/store/hooks';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
@@ -31,6 +31,7 @@ export function ChildSwitcher({ child, variant = 'pill' }: ChildSwitcherProps) {
   const addChild = useAddChild();
   const [isOpen, setIsOpen] = useState(false);
   const isPill = variant === 'pill';
+  const titleVariant = isLongName(child.name) ? 'heading' : 'title';
 
   function selectChild(activeChildId: string) {
     setIsOpen(false);
@@ -50,7 +51,7 @@ export function ChildSwitcher({ child, variant = 'pill' }: ChildSwitcherProps) {
         onPress={() => setIsOpen(true)}
         style={[styles.button, styles[variant]]}
       >
-        <Text variant={isPill ? 'compactBold' : 'title'} color={isPill ? 'accent' : 'text'}>
+        <Text variant={isPill ? 'compactBold' : titleVariant} color={isPill ? 'accent' : 'text'}>
           {child.name}
         </Text>
         <Icon name="chevron-down" size={18} />

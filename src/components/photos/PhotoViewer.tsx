@@ -56,6 +56,7 @@ function PhotoPager<Photo extends PhotoFields>({
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList<Photo>>(null);
   const [index, setIndex] = useState(initialIndex);
+  const [pageHeight, setPageHeight] = useState(0);
   const photo = photos[index];
   const title = t('photos.position', { number: index + 1, total: photos.length });
   useAnnouncement(title);
@@ -104,7 +105,10 @@ function PhotoPager<Photo extends PhotoFields>({
           offset: width * itemIndex,
         })}
         onScroll={(event) => setIndex(Math.round(event.nativeEvent.contentOffset.x / width))}
-        renderItem={({ item }) => <ZoomablePhoto fileUri={item.fileUri} width={width} />}
+        renderItem={({ item }) => (
+          <ZoomablePhoto fileUri={item.fileUri} width={width} height={pageHeight} />
+        )}
+        onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         style={styles.fill}
       />
       <View style={styles.footer}>{photo && renderFooter(photo)}</View>

@@ -4,8 +4,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 
 import { PhotoImage } from './PhotoImage';
 
+interface ZoomablePhotoProps {
+  fileUri: string;
+  width: number;
+  height: number;
+}
+
 /** A photo that grows around a pinch and springs back on release. */
-export function ZoomablePhoto({ fileUri, width }: { fileUri: string; width: number }) {
+export function ZoomablePhoto({ fileUri, width, height }: ZoomablePhotoProps) {
   const scale = useSharedValue(1);
   const origin = useSharedValue([0, 0, 0]);
 
@@ -21,7 +27,7 @@ export function ZoomablePhoto({ fileUri, width }: { fileUri: string; width: numb
 
   return (
     <GestureDetector gesture={pinchGesture}>
-      <Animated.View style={[styles.page, { width }, animatedStyle]}>
+      <Animated.View style={[{ width, height }, animatedStyle]}>
         <PhotoImage fileUri={fileUri} contentFit="contain" style={styles.photo} />
       </Animated.View>
     </GestureDetector>
@@ -29,6 +35,5 @@ export function ZoomablePhoto({ fileUri, width }: { fileUri: string; width: numb
 }
 
 const styles = StyleSheet.create({
-  page: { height: '100%' },
   photo: { flex: 1, backgroundColor: 'transparent' },
 });

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { calculateAge } from '@/domain/age';
 import type { Celebration } from '@/domain/celebration';
-import type { Child } from '@/domain/child';
+import { type Child, isLongName } from '@/domain/child';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
@@ -15,8 +15,6 @@ import { CelebrationScene } from './CelebrationScene';
 import { Confetti } from './Confetti';
 import { Countdown } from './Countdown';
 import { useTimeline } from './timeline';
-
-const MAX_DISPLAY_NAME_LENGTH = 12;
 
 export function CelebrationContent({
   child,
@@ -41,12 +39,13 @@ export function CelebrationContent({
 
   return (
     <>
+      {!isMotionReduced && <Confetti elapsedMs={elapsedMs} />}
       <View style={styles.content}>
         <CelebrationScene elapsedMs={elapsedMs} />
         <Entrance style={styles.titles}>
           <Text
             role="heading"
-            variant={child.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+            variant={isLongName(child.name) ? 'title' : 'display'}
             align="center"
             maxFontSizeMultiplier={1.3}
           >
@@ -88,7 +87,6 @@ export function CelebrationContent({
           </Entrance>
         )}
       </View>
-      {!isMotionReduced && <Confetti elapsedMs={elapsedMs} />}
     </>
   );
 }

@@ -27,8 +27,8 @@ export function ChartCard({ child, teeth }: { child: Child; teeth: Tooth[] }) {
       <View aria-hidden style={styles.legend}>
         {TOOTH_STATES.map((state) => (
           <View key={state} style={styles.legendItem}>
-            <ToothStateIcon state={state} size={24} />
-            <Text variant="caption" color="textSecondary">
+            <ToothStateIcon state={state} size={22} />
+            <Text variant="footnote" color="textSecondary">
               {t(`teeth.states.${state}`)}
             </Text>
           </View>
@@ -80,7 +80,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
-    columnGap: SPACING.xs,
+    columnGap: 2,
   },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   counter: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: 4 },

@@ -13,7 +13,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useChangeSettings } from '@/components/useChangeSettings';
-import type { Child } from '@/domain/child';
+import { type Child, isLongName } from '@/domain/child';
 import { countLostTeeth, countRemainingTeeth } from '@/domain/tooth';
 import { useCanEditChild } from '@/store/hooks';
 import { useGetTeethQuery } from '@/store/teethApi';
@@ -64,7 +64,7 @@ export function ChildCard({ child }: { child: Child }) {
         </View>
         <View style={isRow && styles.fill}>
           <View style={isRow && styles.besideEditButton}>
-            <Text variant="heading">{child.name}</Text>
+            <Text variant={isLongName(child.name) ? 'bodyBold' : 'heading'}>{child.name}</Text>
             <Text variant="caption" color="textSecondary">
               {ageText}
             </Text>
