@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { type DataJson, unzipDocument } from '@test/backup/zipEditing';
-import type { FakeDocument } from '@test/documentPicker.fake';
+import type { FakeDocument } from '@test/fakes/documentPicker.fake';
 
 import type { AppDriver } from './appDriver';
 import { chooseBackup } from './backup/backupActions';

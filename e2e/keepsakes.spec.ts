@@ -1,12 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import {
-  createBook,
-  createCertificate,
-  createLetter,
-  createLostRecord,
-  createNamedChild,
-  DEVICE_LOCALE,
-} from '@test/keepsakeFixtures';
 import sharp from 'sharp';
 
 import { createLetterBody } from '@/documents/letterText';
@@ -23,6 +15,14 @@ import { PAPER_SIZES, TOOTH_CHARACTERS } from '@/domain/settings';
 import { MAX_STORY_LENGTH } from '@/domain/tooth';
 import { TOOTH_COUNT } from '@/domain/toothPositions';
 import { createLocalization } from '@/i18n/localization';
+import {
+  createBook,
+  createCertificate,
+  createLetter,
+  createLostRecord,
+  createNamedChild,
+  DEVICE_LOCALE,
+} from '@test/factories/keepsakes';
 
 import { test } from './fixtures';
 import { composeHtml } from './keepsakes/composeHtml';

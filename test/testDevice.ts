@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 
-import { openDatabase, type Session } from '@/db/database';
 import { saveEntitlement } from '@/db/entitlementRepository';
 import { updateSettings } from '@/db/settingsRepository';
 import type { DeviceLocale } from '@/domain/deviceLocale';
@@ -12,21 +11,23 @@ import { createStore } from '@/store/createStore';
 
 import { createFakeBilling } from '../dev/billing.fake';
 import { type ChildSeed, seedChildren } from '../dev/seedChildren';
-import { FakeDatePicker } from './datePicker.fake';
-import { createFakeDocumentPicker } from './documentPicker.fake';
-import { FakeHtmlPreview } from './htmlPreview.fake';
-import { createFakeImageEncoder, createFakeImagePicker, createImageFile } from './images.fake';
-import { createNodeDatabaseFile } from './nodeDatabaseFile';
-import { createNodeFiles } from './nodeFiles';
+import { MILA } from './factories/seeds';
+import { FakeDatePicker } from './fakes/datePicker.fake';
+import { createFakeDocumentPicker } from './fakes/documentPicker.fake';
+import { FakeHtmlPreview } from './fakes/htmlPreview.fake';
+import {
+  createFakeImageEncoder,
+  createFakeImagePicker,
+  createImageFile,
+} from './fakes/images.fake';
+import { createFakePrinter } from './fakes/printer.fake';
+import { createFakeSharing } from './fakes/sharing.fake';
+import { createFakeWidgets } from './fakes/widgets.fake';
+import { createNodeDatabaseFile } from './node/nodeDatabaseFile';
+import { createNodeFiles } from './node/nodeFiles';
+import { createTemporaryDirectory } from './node/temporaryDirectory';
+import { setTimeZone } from './node/timeZone';
 import { createFakeNotifier } from './notifier.fake';
-import { createFakePrinter } from './printer.fake';
-import { createFakeSharing } from './sharing.fake';
-import { createTemporaryDirectory } from './temporaryDirectory';
-import { setTimeZone } from './timeZone';
-import { createFakeWidgets } from './widgets.fake';
-
-export const MILA: ChildSeed = { name: 'Mila', birthDate: '2018-03-10' };
-export const NOAH: ChildSeed = { name: 'Noah', birthDate: '2016-09-02' };
 
 const US_LOCALE: DeviceLocale = {
   languageTags: ['en-US'],
@@ -97,12 +98,4 @@ export async function createTestDevice({
     if (settings) await updateSettings(session, settings);
   });
   return device;
-}
-
-/** Reads the committed state through a connection of its own. */
-export async function readDatabase<Result>(
-  { databaseFile }: Pick<Services, 'databaseFile'>,
-  operation: (session: Session) => Promise<Result>,
-): Promise<Result> {
-  return (await openDatabase(databaseFile)).read(operation);
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { FakeDocument } from '@test/documentPicker.fake';
+import type { FakeDocument } from '@test/fakes/documentPicker.fake';
 
 import type { AppDriver } from '../appDriver';
 

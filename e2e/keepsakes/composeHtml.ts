@@ -1,5 +1,3 @@
-import { DEVICE_LOCALE } from '@test/keepsakeFixtures';
-import { createNodeFiles } from '@test/nodeFiles';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
@@ -8,6 +6,8 @@ import sharp from 'sharp';
 import { composeKeepsake, type DocumentContext } from '@/documents/composeKeepsake';
 import type { Keepsake } from '@/domain/keepsake';
 import type { JpegOptions } from '@/services/imageEncoder';
+import { DEVICE_LOCALE } from '@test/factories/keepsakes';
+import { createNodeFiles } from '@test/node/nodeFiles';
 
 const files = createNodeFiles(resolve('test-results/keepsake-files'));
 const jpegCache = new Map<number, Buffer>();

@@ -8,10 +8,10 @@ import {
   readJournal,
   runExport,
 } from '@test/backup/backupDevice';
-import { FAMILY_ROWS } from '@test/backup/journalRows';
 import { unzipDocument } from '@test/backup/zipEditing';
-import { listFiles } from '@test/nodeFiles';
-import { setTimeZone } from '@test/timeZone';
+import { FAMILY_ROWS } from '@test/factories/rows';
+import { listFiles } from '@test/node/nodeFiles';
+import { setTimeZone } from '@test/node/timeZone';
 
 import { exportBackup } from './exportBackup';
 

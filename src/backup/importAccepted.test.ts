@@ -10,12 +10,12 @@ import {
   PHOTO_SIZE,
   readJournal,
 } from '@test/backup/backupDevice';
-import { createSingleChildRows, FAMILY_ROWS } from '@test/backup/journalRows';
 import { readFixture } from '@test/backup/readFixture';
 import { editData, editDataText, editEntries } from '@test/backup/zipEditing';
-import type { FakeDocument } from '@test/documentPicker.fake';
-import { listFiles } from '@test/nodeFiles';
-import { setTimeZone } from '@test/timeZone';
+import { createSingleChildRows, FAMILY_ROWS } from '@test/factories/rows';
+import type { FakeDocument } from '@test/fakes/documentPicker.fake';
+import { listFiles } from '@test/node/nodeFiles';
+import { setTimeZone } from '@test/node/timeZone';
 
 type BackupEdit = (backup: FakeDocument) => Promise<FakeDocument>;
 

@@ -9,7 +9,6 @@ import {
   PHOTO_SIZE,
   readJournal,
 } from '@test/backup/backupDevice';
-import { createSingleChildRows, FAMILY_ROWS } from '@test/backup/journalRows';
 import {
   editBytes,
   editData,
@@ -18,8 +17,9 @@ import {
   flipBit,
   zipDocument,
 } from '@test/backup/zipEditing';
-import { copyDocuments, type FakeDocument } from '@test/documentPicker.fake';
-import { listFiles } from '@test/nodeFiles';
+import { createSingleChildRows, FAMILY_ROWS } from '@test/factories/rows';
+import { copyDocuments, type FakeDocument } from '@test/fakes/documentPicker.fake';
+import { listFiles } from '@test/node/nodeFiles';
 
 import { MAX_ARCHIVE_SIZE, MAX_ENTRY_SIZE } from './format';
 import type { ImportRejection } from './importRejection';

@@ -1,4 +1,4 @@
-import { FAMILY_ROWS } from '@test/backup/journalRows';
+import { FAMILY_ROWS } from '@test/factories/rows';
 
 import { FORMAT_NAME } from './format';
 import { ImportRejectionError } from './importRejection';

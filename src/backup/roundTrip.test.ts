@@ -9,8 +9,8 @@ import {
   readJournal,
 } from '@test/backup/backupDevice';
 import { journalArbitrary } from '@test/backup/journalArbitrary';
-import { FAMILY_ROWS } from '@test/backup/journalRows';
 import { flipBit, unzipDocument, zipDocument } from '@test/backup/zipEditing';
+import { FAMILY_ROWS } from '@test/factories/rows';
 
 import { MAX_PART_SIZE } from './format';
 

@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 
 import type { Child } from '@/domain/child';
-import { createTeeth } from '@test/createTeeth';
-import { createNodeDatabaseFile } from '@test/nodeDatabaseFile';
-import { createTemporaryDirectory } from '@test/temporaryDirectory';
+import { createTeeth } from '@test/factories/rows';
+import { createNodeDatabaseFile } from '@test/node/nodeDatabaseFile';
+import { createTemporaryDirectory } from '@test/node/temporaryDirectory';
 
 import { insertChild, listChildren } from './childRepository';
 import { type Database, openDatabase } from './database';

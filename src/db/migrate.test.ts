@@ -4,8 +4,8 @@ import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createNodeDatabaseFile } from '@test/nodeDatabaseFile';
-import { createTemporaryDirectory } from '@test/temporaryDirectory';
+import { createNodeDatabaseFile } from '@test/node/nodeDatabaseFile';
+import { createTemporaryDirectory } from '@test/node/temporaryDirectory';
 
 import { openDatabase } from './database';
 import { migrateDatabase, MIGRATIONS } from './migrate';

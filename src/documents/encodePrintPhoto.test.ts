@@ -1,8 +1,7 @@
-import { createPhoto } from '@test/keepsakeFixtures';
-import { createNodeFiles } from '@test/nodeFiles';
-import { createTemporaryDirectory } from '@test/temporaryDirectory';
-
 import type { ImageEncoder } from '@/services/imageEncoder';
+import { createPhoto } from '@test/factories/keepsakes';
+import { createNodeFiles } from '@test/node/nodeFiles';
+import { createTemporaryDirectory } from '@test/node/temporaryDirectory';
 
 import { encodePrintPhoto } from './encodePrintPhoto';
 

@@ -4,7 +4,7 @@ import { LETTER_TEMPLATE_IDS } from '@/domain/keepsakeDoc';
 import { type Language, LANGUAGES } from '@/domain/language';
 import { TOOTH_CHARACTERS } from '@/domain/settings';
 import { createLocalization } from '@/i18n/localization';
-import { DEVICE_LOCALE } from '@test/keepsakeFixtures';
+import { DEVICE_LOCALE } from '@test/factories/keepsakes';
 
 import { createLetterBody } from './letterText';
 

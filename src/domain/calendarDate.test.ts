@@ -1,4 +1,4 @@
-import { setTimeZone } from '@test/timeZone';
+import { setTimeZone } from '@test/node/timeZone';
 
 import {
   countDaysBetween,

@@ -1,4 +1,4 @@
-import { createLostFields, createTeeth } from '@test/createTeeth';
+import { createLostFields, createTeeth } from '@test/factories/rows';
 
 import { isSameName, validateBirthDate, validateName } from './child';
 

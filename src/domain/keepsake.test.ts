@@ -1,4 +1,4 @@
-import { createLostRecord } from '@test/keepsakeFixtures';
+import { createLostRecord } from '@test/factories/keepsakes';
 
 import { countTeethRemainingAfter, suggestLetterTemplate, validateLetterBody } from './keepsake';
 

@@ -1,4 +1,4 @@
-import { setTimeZone } from '@test/timeZone';
+import { setTimeZone } from '@test/node/timeZone';
 
 import { getReminderInstant, planNotifications, type ReminderCandidate } from './reminder';
 import { INITIAL_TOOTH_FIELDS, type Tooth } from './tooth';

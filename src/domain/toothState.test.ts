@@ -1,4 +1,4 @@
-import { createLostFields } from '@test/createTeeth';
+import { createLostFields } from '@test/factories/rows';
 
 import { INITIAL_TOOTH_FIELDS } from './tooth';
 import { canSaveState, undoToothState } from './toothState';

@@ -1,4 +1,4 @@
-import { createLostFields } from '@test/createTeeth';
+import { createLostFields } from '@test/factories/rows';
 
 import { getEditLimits, validateToothFields } from './toothValidation';
 

@@ -1,9 +1,9 @@
-import { createReminderDriver, type ReminderDriver } from '@test/reminderDriver';
-import { setTimeZone } from '@test/timeZone';
 import * as fc from 'fast-check';
 
 import { toCalendarDate } from '@/domain/calendarDate';
 import { isErrorDetails, toErrorDetails } from '@/domain/errors';
+import { createReminderDriver, type ReminderDriver } from '@test/actions/reminderDriver';
+import { setTimeZone } from '@test/node/timeZone';
 
 const HOUR_MS = 3_600_000;
 

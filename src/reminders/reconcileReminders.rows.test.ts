@@ -1,4 +1,4 @@
-import { createReminderDriver } from '@test/reminderDriver';
+import { createReminderDriver } from '@test/actions/reminderDriver';
 
 async function createDriverWithFailedSchedule() {
   const driver = await createReminderDriver();

@@ -1,6 +1,6 @@
-import { createReminderDriver } from '@test/reminderDriver';
+import { createReminderDriver } from '@test/actions/reminderDriver';
+import { setTimeZone } from '@test/node/timeZone';
 import type { DeviceOptions } from '@test/testDevice';
-import { setTimeZone } from '@test/timeZone';
 
 const TONIGHT = '2024-06-15T20:00:00.000Z';
 const LOS_ANGELES = 'America/Los_Angeles';

@@ -1,8 +1,8 @@
-import { createChildWithTooth, readFirstRecord } from '@test/keepsakeActions';
-import { createLetter } from '@test/keepsakeFixtures';
-import { createTestStore } from '@test/testStore';
-
 import type { ProductType } from '@/domain/entitlement';
+import { readFirstRecord } from '@test/databaseQueries';
+import { createLetter } from '@test/factories/keepsakes';
+import { createChildWithTooth } from '@test/factories/seeds';
+import { createTestStore } from '@test/testStore';
 
 import { keepsakesApi } from './keepsakesApi';
 import { teethApi } from './teethApi';

@@ -1,6 +1,5 @@
-import { createReminderDriver } from '@test/reminderDriver';
-
 import * as translations from '@/i18n/translations';
+import { createReminderDriver } from '@test/actions/reminderDriver';
 
 const TONIGHT = '2024-06-15T20:00:00.000Z';
 const LOSS_FIELDS = { state: 'lost', lostDate: '2024-06-15' } as const;

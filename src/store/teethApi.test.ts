@@ -1,8 +1,8 @@
 import { keepsakeDocsTable } from '@/db/schema';
 import type { ProductType } from '@/domain/entitlement';
-import { MILA, NOAH, readDatabase } from '@test/testDevice';
+import { readDatabase, readToothRecord } from '@test/databaseQueries';
+import { MILA, NOAH } from '@test/factories/seeds';
 import { createTestStore } from '@test/testStore';
-import { readToothRecord } from '@test/toothFixtures';
 
 import { teethApi } from './teethApi';
 

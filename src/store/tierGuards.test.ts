@@ -4,8 +4,8 @@ import { listChildren } from '@/db/childRepository';
 import { listLostToothRecords } from '@/db/toothRecordRepository';
 import { listTeeth } from '@/db/toothRepository';
 import { createDraftPhoto } from '@/photos/createDraftPhoto';
-import { createImageFile } from '@test/images.fake';
-import { MILA, NOAH } from '@test/testDevice';
+import { MILA, NOAH } from '@test/factories/seeds';
+import { createImageFile } from '@test/fakes/images.fake';
 import { createTestStore, flushStore } from '@test/testStore';
 
 import { addEarlierTeeth } from './mutations/addEarlierTeeth';

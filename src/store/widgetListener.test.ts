@@ -2,9 +2,11 @@ import { listChildren } from '@/db/childRepository';
 import { listLostToothRecords } from '@/db/toothRecordRepository';
 import { resolveDocumentUri } from '@/services/files';
 import { exportDocuments } from '@test/backup/backupDevice';
-import { copyDocuments } from '@test/documentPicker.fake';
-import { listFiles } from '@test/nodeFiles';
-import { createTestDevice, type DeviceOptions, MILA, NOAH, readDatabase } from '@test/testDevice';
+import { readDatabase } from '@test/databaseQueries';
+import { MILA, NOAH } from '@test/factories/seeds';
+import { copyDocuments } from '@test/fakes/documentPicker.fake';
+import { listFiles } from '@test/node/nodeFiles';
+import { createTestDevice, type DeviceOptions } from '@test/testDevice';
 import { activateStore, createTestStore, flushStore, launchStore } from '@test/testStore';
 
 import { backupApi } from './backupApi';

@@ -6,7 +6,7 @@ import {
   EXPIRING_ENTITLEMENT,
   PHOTO,
   RENEWING_ENTITLEMENT,
-} from '@test/widgetFixtures';
+} from '@test/factories/widgets';
 
 describe('with Plus', () => {
   it('shows the name, the teeth to go, the latest date and the photo', () => {

@@ -8,7 +8,7 @@ import {
   createWidgetState,
   EXPIRING_ENTITLEMENT,
   PHOTO,
-} from '@test/widgetFixtures';
+} from '@test/factories/widgets';
 
 const PRIMITIVE_TYPES: Record<string, string> = {
   String: 'string',

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pickDate, pressButton } from '@test/actions';
 import { renderApp } from '@test/renderApp';
+
+import { enterText, pickDate, pressButton } from '../actions/controlActions';
 
 describe('after the first child is saved on a fresh install', () => {
   beforeEach(async () => {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { closeCelebration, openTooth, pickDate, pressButton, selectOption } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { INCISOR } from '@test/toothFixtures';
+
+import { pickDate, pressButton, selectOption } from '../actions/controlActions';
+import { closeCelebration, openTooth } from '../actions/toothActions';
+import { INCISOR } from '../factories/seeds';
 
 describe('when a child born on 2018-03-10 loses a tooth on 2024-06-15', () => {
   beforeEach(async () => {

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, openTooth, pressButton, selectOption } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { INCISOR } from '@test/toothFixtures';
+
+import { openTab, pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { INCISOR } from '../factories/seeds';
 
 beforeEach(() => renderApp({ settings: { numbering: 'fdi' } }));
 

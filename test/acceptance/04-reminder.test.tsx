@@ -1,5 +1,6 @@
-import { recordLostTooth, undoToothLoss } from '@test/actions';
 import { renderApp } from '@test/renderApp';
+
+import { recordLostTooth, undoToothLoss } from '../actions/toothActions';
 
 const TOOTH_NAME = 'Lower left central incisor';
 

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTooth, pressButton } from '@test/actions';
-import { closePaywall, purchasePlus } from '@test/paywallActions';
 import { renderApp } from '@test/renderApp';
-import { MILA, type TestDevice } from '@test/testDevice';
+import type { TestDevice } from '@test/testDevice';
+
+import { enterText, pressButton } from '../actions/controlActions';
+import { closePaywall, purchasePlus } from '../actions/paywallActions';
+import { openTooth } from '../actions/toothActions';
+import { MILA } from '../factories/seeds';
 
 const TOOTH_NAME = 'Lower left central incisor';
 const STORY = 'In an apple';

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { listChildren } from '@/db/childRepository';
-import { enterText, openTab, pickDate, pressButton } from '@test/actions';
-import { purchasePlus } from '@test/paywallActions';
 import { renderApp } from '@test/renderApp';
-import { readDatabase, type TestDevice } from '@test/testDevice';
+import type { TestDevice } from '@test/testDevice';
+
+import { enterText, openTab, pickDate, pressButton } from '../actions/controlActions';
+import { purchasePlus } from '../actions/paywallActions';
+import { readDatabase } from '../databaseQueries';
 
 describe('adding a second child on the free tier', () => {
   let device: TestDevice;

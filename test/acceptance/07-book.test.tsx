@@ -1,5 +1,6 @@
-import { pressButton } from '../actions';
-import { CHILD_WITH_THREE_TEETH, getRenderedPageTexts, renderKeepsakes } from '../keepsakeActions';
+import { pressButton } from '../actions/controlActions';
+import { getRenderedPageTexts, renderKeepsakes } from '../actions/keepsakeActions';
+import { CHILD_WITH_THREE_TEETH } from '../factories/seeds';
 
 it('makes a book with a cover and a page for each of three lost teeth, in date order', async () => {
   const device = await renderKeepsakes('Book', {

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  closeCelebration,
-  enterText,
-  openTooth,
-  pressButton,
-  pressControl,
-  selectOption,
-} from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { INCISOR, readToothRecord } from '@test/toothFixtures';
+
+import { enterText, pressButton, pressControl, selectOption } from '../actions/controlActions';
+import { closeCelebration, openTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR } from '../factories/seeds';
 
 async function saveLossWithEuros(amountText: string) {
   await openTooth(INCISOR);

@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { openDatabase } from '@/db/database';
 
-import { pressButton } from '../actions';
-import { chooseBackup } from '../backup/backupActions';
+import { chooseBackup } from '../actions/backupActions';
+import { pressButton } from '../actions/controlActions';
 import { readJournal } from '../backup/backupDevice';
+import { MILA, NOAH } from '../factories/seeds';
 import { renderApp } from '../renderApp';
-import { type DeviceOptions, MILA, NOAH, type TestDevice } from '../testDevice';
+import type { DeviceOptions, TestDevice } from '../testDevice';
 
 const CHILDREN: DeviceOptions['children'] = [
   {

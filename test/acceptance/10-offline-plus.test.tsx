@@ -1,10 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { listChildren } from '@/db/childRepository';
-import { enterText, openTab, pickDate, pressButton } from '@test/actions';
-import { CHILD_WITH_THREE_TEETH, getRenderedPageTexts } from '@test/keepsakeActions';
 import { launchApp } from '@test/renderApp';
-import { createTestDevice, readDatabase, type TestDevice } from '@test/testDevice';
+import { createTestDevice, type TestDevice } from '@test/testDevice';
+
+import { enterText, openTab, pickDate, pressButton } from '../actions/controlActions';
+import { getRenderedPageTexts } from '../actions/keepsakeActions';
+import { readDatabase } from '../databaseQueries';
+import { CHILD_WITH_THREE_TEETH } from '../factories/seeds';
 
 describe('in airplane mode with a cached Lifetime entitlement', () => {
   let device: TestDevice;

@@ -9,13 +9,13 @@ import { removeChild } from '@/store/mutations/childMutations';
 import { saveTooth } from '@/store/mutations/saveTooth';
 import type { StoreContext } from '@/store/storeContext';
 
-import { listFiles } from '../nodeFiles';
-import { createTemporaryDirectory } from '../temporaryDirectory';
+import { createSingleChildRows } from '../factories/rows';
+import { listFiles } from '../node/nodeFiles';
+import { createTemporaryDirectory } from '../node/temporaryDirectory';
 import { createTestDevice, createTestServices } from '../testDevice';
 import { launchStore } from '../testStore';
 import { importDocuments, readJournal, seedRows } from './backupDevice';
 import { createFaultInjector, type Fault, FAULT_TYPES } from './faultInjection';
-import { createSingleChildRows } from './journalRows';
 import { readFixture } from './readFixture';
 
 type Operation = (context: StoreContext) => Promise<unknown>;

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { BackupDependencies } from '@/backup/backupDependencies';
 import { commitImport } from '@/backup/commitImport';
 import { exportBackup, type ExportedBackup, type ExportInput } from '@/backup/exportBackup';
-import { type StageImportResult, stageImport } from '@/backup/stageImport';
+import { stageImport, type StageImportResult } from '@/backup/stageImport';
 import { getJournalRows, replaceJournalRows } from '@/db/backupRepository';
 import { openDatabase } from '@/db/database';
 import { findSettings, insertSettings } from '@/db/settingsRepository';
@@ -11,10 +11,10 @@ import type { JournalRows } from '@/domain/journalRows';
 import { createDefaultSettings } from '@/domain/settings';
 import { resolveDocumentUri } from '@/services/files';
 
-import { copyDocuments, type FakeDocument } from '../documentPicker.fake';
-import { createNodeDatabaseFile } from '../nodeDatabaseFile';
-import { createNodeFiles } from '../nodeFiles';
-import { createTemporaryDirectory } from '../temporaryDirectory';
+import { copyDocuments, type FakeDocument } from '../fakes/documentPicker.fake';
+import { createNodeDatabaseFile } from '../node/nodeDatabaseFile';
+import { createNodeFiles } from '../node/nodeFiles';
+import { createTemporaryDirectory } from '../node/temporaryDirectory';
 
 export const PHOTO_SIZE = 20_000;
 

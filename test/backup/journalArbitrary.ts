@@ -20,7 +20,7 @@ import { isToothLost, MAX_STORY_LENGTH, TOOTH_STATES } from '@/domain/tooth';
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 import { normalizeToothFields } from '@/domain/toothState';
 
-import { CREATED_AT, createChildRow, createPhotoRow, createToothRows } from './journalRows';
+import { createChildRow, CREATED_AT, createPhotoRow, createToothRows } from '../factories/rows';
 
 const text = fc.string({ unit: 'binary', maxLength: 20 });
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { FakeDocument } from '../documentPicker.fake';
+import type { FakeDocument } from '../fakes/documentPicker.fake';
 
 /** Returns a backup of `FAMILY_ROWS` in a released format. Never generate these files again. */
 export function readFixture(name = 'backup-v1.zip'): FakeDocument {

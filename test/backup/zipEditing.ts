@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 
 import type { JournalRows } from '@/domain/journalRows';
 
-import type { FakeDocument } from '../documentPicker.fake';
+import type { FakeDocument } from '../fakes/documentPicker.fake';
 
 export type ZipContent = Record<string, Buffer>;
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton } from '@test/actions';
 import { renderApp } from '@test/renderApp';
+
+import { pressButton } from '../actions/controlActions';
 
 jest.mock('expo-constants', () => ({
   ...jest.requireActual<object>('expo-constants'),

@@ -3,18 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { resolveDocumentUri } from '@/services/files';
 
 import type { ToothSeed } from '../../dev/seedChildren';
-import { pickDate, pressButton, pressControl } from '../actions';
-import { createFakeImageEncoder } from '../images.fake';
+import { pickDate, pressButton, pressControl } from '../actions/controlActions';
 import {
-  CHILD_WITH_THREE_TEETH,
-  createChildWithTooth,
   getPreview,
   getRenderedPages,
   getRenderedPageTexts,
-  readFirstRecord,
   renderKeepsakes,
-} from '../keepsakeActions';
-import { listFiles } from '../nodeFiles';
+} from '../actions/keepsakeActions';
+import { readFirstRecord } from '../databaseQueries';
+import { CHILD_WITH_THREE_TEETH, createChildWithTooth } from '../factories/seeds';
+import { createFakeImageEncoder } from '../fakes/images.fake';
+import { listFiles } from '../node/nodeFiles';
 import { advanceTime } from '../renderApp';
 import type { TestDevice } from '../testDevice';
 

@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
-import { closeCelebration, openTooth, pressButton, selectOption } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { MILA } from '@test/testDevice';
-import { INCISOR, seedIncisor } from '@test/toothFixtures';
+
+import { pressButton, selectOption } from '../actions/controlActions';
+import { closeCelebration, openTooth } from '../actions/toothActions';
+import { INCISOR, MILA, seedIncisor } from '../factories/seeds';
 
 const { useReducedMotion } = jest.requireMock<{ useReducedMotion: jest.Mock }>(
   'react-native-reanimated',

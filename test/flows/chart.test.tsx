@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
-import { recordLostTooth } from '@test/actions';
 import { advanceTime, renderApp, waitForIdle } from '@test/renderApp';
-import { MILA } from '@test/testDevice';
-import { INCISOR, seedIncisor } from '@test/toothFixtures';
+
+import { recordLostTooth } from '../actions/toothActions';
+import { INCISOR, MILA, seedIncisor } from '../factories/seeds';
 
 it.each([
   ['Wiggly', { looseDate: '2024-06-01' }],

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { enterText, openTab, pickDate, pressButton } from '@test/actions';
-import { closePaywall, purchasePlus } from '@test/paywallActions';
 import { launchApp, renderApp, waitForIdle } from '@test/renderApp';
-import { type DeviceOptions, MILA, NOAH } from '@test/testDevice';
+import type { DeviceOptions } from '@test/testDevice';
+
+import { enterText, openTab, pickDate, pressButton } from '../actions/controlActions';
+import { closePaywall, purchasePlus } from '../actions/paywallActions';
+import { MILA, NOAH } from '../factories/seeds';
 
 const MILA_WITH_LOSS = { ...MILA, teeth: { lowerLeftCentralIncisor: { lostDate: '2024-05-01' } } };
 

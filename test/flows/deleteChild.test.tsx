@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { listChildren } from '@/db/childRepository';
 import { openDatabase } from '@/db/database';
 import {
   giftsTable,
@@ -8,11 +9,13 @@ import {
   remindersTable,
   teethTable,
 } from '@/db/schema';
-import { listChildren } from '@/db/childRepository';
-import { enterText, openTab, pressButton } from '@test/actions';
-import { listFiles } from '@test/nodeFiles';
 import { renderApp } from '@test/renderApp';
-import { type DeviceOptions, MILA, NOAH, readDatabase, type TestDevice } from '@test/testDevice';
+import type { DeviceOptions, TestDevice } from '@test/testDevice';
+
+import { enterText, openTab, pressButton } from '../actions/controlActions';
+import { readDatabase } from '../databaseQueries';
+import { MILA, NOAH } from '../factories/seeds';
+import { listFiles } from '../node/nodeFiles';
 
 async function openDeletionSheet(childName: string, options?: DeviceOptions) {
   const device = await renderApp({ initialUrl: '/children', ...options });

@@ -1,16 +1,12 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
-import {
-  closeCelebration,
-  confirmPickerValue,
-  openTab,
-  openTooth,
-  pressButton,
-  selectOption,
-} from '@test/actions';
 import { renderApp, waitForIdle } from '@test/renderApp';
-import { INCISOR, readToothRecord, seedIncisor } from '@test/toothFixtures';
+
+import { confirmPickerValue, openTab, pressButton, selectOption } from '../actions/controlActions';
+import { closeCelebration, openTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR, seedIncisor } from '../factories/seeds';
 
 const CANINE = 'Upper left canine';
 

@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { getTemporaryDirectory } from '@/services/files';
 
-import { pressButton } from '../actions';
-import { blockFileMethod } from '../backup/backupActions';
-import { listFiles } from '../nodeFiles';
+import { blockFileMethod } from '../actions/backupActions';
+import { pressButton } from '../actions/controlActions';
+import { MILA } from '../factories/seeds';
+import { listFiles } from '../node/nodeFiles';
 import { renderApp, waitForIdle } from '../renderApp';
-import { type DeviceOptions, MILA } from '../testDevice';
+import type { DeviceOptions } from '../testDevice';
 
 const LOST_TOOTH = { lostDate: '2024-06-01', photoCount: 1 };
 const TWO_LOST_TEETH = {

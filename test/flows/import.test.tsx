@@ -4,14 +4,15 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { listChildren } from '@/db/childRepository';
 import { getTemporaryDirectory } from '@/services/files';
 
-import { pressButton } from '../actions';
-import { blockFileMethod, chooseBackup } from '../backup/backupActions';
+import { blockFileMethod, chooseBackup } from '../actions/backupActions';
+import { pressButton } from '../actions/controlActions';
 import { createBackup, createDevice, exportDocuments, PHOTO_SIZE } from '../backup/backupDevice';
-import { createSingleChildRows, FAMILY_ROWS } from '../backup/journalRows';
 import { readFixture } from '../backup/readFixture';
-import { listFiles } from '../nodeFiles';
+import { readDatabase } from '../databaseQueries';
+import { createSingleChildRows, FAMILY_ROWS } from '../factories/rows';
+import { listFiles } from '../node/nodeFiles';
 import { launchApp, renderApp, returnToForeground, waitForIdle } from '../renderApp';
-import { createTestDevice, readDatabase, type TestDevice } from '../testDevice';
+import { createTestDevice, type TestDevice } from '../testDevice';
 
 const AVA = {
   name: 'Ava',

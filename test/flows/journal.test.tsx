@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pickDate, pressButton } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { MILA } from '@test/testDevice';
 
 import type { ChildSeed } from '../../dev/seedChildren';
+import { enterText, pickDate, pressButton } from '../actions/controlActions';
+import { MILA } from '../factories/seeds';
 
 const TEETH: ChildSeed['teeth'] = {
   lowerLeftCanine: {

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, selectOption } from '../actions';
-import {
-  CHILD_WITH_THREE_TEETH,
-  createChildWithTooth,
-  getPreview,
-  renderKeepsakes,
-} from '../keepsakeActions';
+import { openTab, pressButton, selectOption } from '../actions/controlActions';
+import { getPreview, renderKeepsakes } from '../actions/keepsakeActions';
+import { CHILD_WITH_THREE_TEETH, createChildWithTooth } from '../factories/seeds';
 import { renderApp, returnToForeground } from '../renderApp';
 
 const children = [createChildWithTooth()];

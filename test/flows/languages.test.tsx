@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { LANGUAGES } from '@/domain/language';
 import { createLocalization } from '@/i18n/localization';
-import { openTooth, pressButton, selectOption } from '@test/actions';
 import { renderApp } from '@test/renderApp';
+
+import { pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
 
 it('starts in the phone’s language', async () => {
   await renderApp({ children: [], deviceLocale: { languageTags: ['pt-PT'] } });

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTooth, pressButton, selectOption, undoToothLoss } from '@test/actions';
-import { purchasePlus } from '@test/paywallActions';
 import { launchApp } from '@test/renderApp';
-import { createTestDevice, MILA, NOAH } from '@test/testDevice';
+import { createTestDevice } from '@test/testDevice';
+
+import { pressButton, selectOption } from '../actions/controlActions';
+import { purchasePlus } from '../actions/paywallActions';
+import { openTooth, undoToothLoss } from '../actions/toothActions';
+import { MILA, NOAH } from '../factories/seeds';
 
 const TOOTH_NAME = 'Lower left central incisor';
 const NOTICE_TITLE = 'This journal is view-only';

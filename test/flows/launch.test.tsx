@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { openTooth, pressButton, selectOption } from '@test/actions';
 import { launchApp, renderApp } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
-import { INCISOR } from '@test/toothFixtures';
+
+import { pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { INCISOR } from '../factories/seeds';
 
 it('leaves a database that fails to open as it is', async () => {
   const device = await createTestDevice();

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
-import { seedIncisor } from '@test/toothFixtures';
+
+import { seedIncisor } from '../factories/seeds';
 
 const mockEvaluatedModules: string[] = [];
 

@@ -2,19 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/db/settingsRepository';
 
-import { enterText, openTooth, pressButton, pressControl, selectOption } from '../actions';
-import {
-  CHILD_WITH_THREE_TEETH,
-  createChildWithTooth,
-  getPreview,
-  readFirstRecord,
-  readKeepsakeDocs,
-  renderKeepsakes,
-  saveLetterText,
-} from '../keepsakeActions';
-import { closePaywall, purchasePlus } from '../paywallActions';
+import { enterText, pressButton, pressControl, selectOption } from '../actions/controlActions';
+import { getPreview, renderKeepsakes, saveLetterText } from '../actions/keepsakeActions';
+import { closePaywall, purchasePlus } from '../actions/paywallActions';
+import { openTooth } from '../actions/toothActions';
+import { readDatabase, readFirstRecord, readKeepsakeDocs } from '../databaseQueries';
+import { CHILD_WITH_THREE_TEETH, createChildWithTooth } from '../factories/seeds';
 import { launchApp, renderApp } from '../renderApp';
-import { readDatabase, type TestDevice } from '../testDevice';
+import type { TestDevice } from '../testDevice';
 
 const BODY = 'Dear Mimi,\n\nThe cat let me in.';
 const BODY_PATTERN = /Dear Mimi, The cat let me in\. The Tooth Fairy/;

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTooth, pressButton, selectOption } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { MILA, NOAH } from '@test/testDevice';
-import { INCISOR, readToothRecord } from '@test/toothFixtures';
 
 import type { ChildSeed } from '../../dev/seedChildren';
+import { pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR, MILA, NOAH } from '../factories/seeds';
 
 const TEETH: ChildSeed['teeth'] = {
   lowerLeftCentralIncisor: {

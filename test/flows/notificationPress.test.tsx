@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { enterText, openTooth, pressButton } from '@test/actions';
 import { launchApp, renderApp, waitForIdle } from '@test/renderApp';
-import { type DeviceOptions, MILA, NOAH, type TestDevice } from '@test/testDevice';
+import type { DeviceOptions, TestDevice } from '@test/testDevice';
 import { createTestStore } from '@test/testStore';
+
+import { enterText, pressButton } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { MILA, NOAH } from '../factories/seeds';
 
 const GIFT = { type: 'present', presentText: 'A toy car' } as const;
 

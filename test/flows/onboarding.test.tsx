@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { listChildren } from '@/db/childRepository';
-import { enterText, openTab, pickDate, pressButton, selectOption } from '@test/actions';
 import { launchApp, renderApp } from '@test/renderApp';
-import { type DeviceOptions, readDatabase } from '@test/testDevice';
-import { setTimeZone } from '@test/timeZone';
+import type { DeviceOptions } from '@test/testDevice';
+
+import { enterText, openTab, pickDate, pressButton, selectOption } from '../actions/controlActions';
+import { readDatabase } from '../databaseQueries';
+import { setTimeZone } from '../node/timeZone';
 
 async function fillFirstChildForm(options?: DeviceOptions) {
   const device = await renderApp({ ...options, children: [] });

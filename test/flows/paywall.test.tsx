@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pressButton, selectOption } from '@test/actions';
 import { advanceTime, launchApp, renderApp, waitForIdle } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
 
 import type { FakeBillingOptions } from '../../dev/billing.fake';
+import { pressButton, selectOption } from '../actions/controlActions';
 
 async function renderPaywall(options: Partial<FakeBillingOptions> = {}) {
   const device = await createTestDevice();

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/actions';
-import { closePaywall, purchasePlus } from '@test/paywallActions';
 import { renderApp, returnToForeground, waitForIdle } from '@test/renderApp';
 import type { DeviceOptions } from '@test/testDevice';
+
+import { pressButton } from '../actions/controlActions';
+import { closePaywall, purchasePlus } from '../actions/paywallActions';
 
 function renderSettings(plan: DeviceOptions['plan']) {
   return renderApp({ plan, now: '2024-06-15T15:00', initialUrl: '/settings' });

@@ -2,14 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { RENDER_TIMEOUT_MS } from '@/documents/createPdfFile';
 
-import { pressButton, selectOption } from '../actions';
-import {
-  createChildWithTooth,
-  getPreview,
-  readKeepsakeDocs,
-  renderKeepsakes,
-} from '../keepsakeActions';
-import { purchasePlus } from '../paywallActions';
+import { pressButton, selectOption } from '../actions/controlActions';
+import { getPreview, renderKeepsakes } from '../actions/keepsakeActions';
+import { purchasePlus } from '../actions/paywallActions';
+import { readKeepsakeDocs } from '../databaseQueries';
+import { createChildWithTooth } from '../factories/seeds';
 import { advanceTime, waitForIdle } from '../renderApp';
 
 const SECTIONS = ['Letters', 'Certificates', 'Book'] as const;

@@ -1,15 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  closeCelebration,
-  openTooth,
-  pickDate,
-  pressButton,
-  recordLostTooth,
-  selectOption,
-} from '@test/actions';
 import { renderApp, returnToForeground } from '@test/renderApp';
-import { INCISOR } from '@test/toothFixtures';
+
+import { pickDate, pressButton, selectOption } from '../actions/controlActions';
+import { closeCelebration, openTooth, recordLostTooth } from '../actions/toothActions';
+import { INCISOR } from '../factories/seeds';
 
 async function openGiftSectionAt(now: string) {
   const device = await renderApp({ now });

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TextProps } from 'react-native';
 
-import { enterText, openTab, openTooth, pressButton, selectOption } from '@test/actions';
 import { advanceTime, renderApp, waitForIdle } from '@test/renderApp';
-import { INCISOR, seedIncisor } from '@test/toothFixtures';
+
+import { enterText, openTab, pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { INCISOR, seedIncisor } from '../factories/seeds';
 
 /** Every visible part of a screen has a `Text`, so its renders show which parts were rendered. */
 const mockRenderedTexts: unknown[] = [];

@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { COLORS } from '@/theme/colors';
-import { openTab, pickDate, pressButton, pressControl, selectOption } from '@test/actions';
 import { launchApp, renderApp } from '@test/renderApp';
-import { createTestDevice, MILA } from '@test/testDevice';
+import { createTestDevice } from '@test/testDevice';
+
+import {
+  openTab,
+  pickDate,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../actions/controlActions';
+import { MILA } from '../factories/seeds';
 
 const MILA_ON_TOOTH_NIGHT = { ...MILA, teeth: { upperLeftCanine: { lostDate: '2024-06-15' } } };
 

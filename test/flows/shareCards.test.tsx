@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ToothSeed } from '../../dev/seedChildren';
-import { openTooth, pressButton, selectOption } from '../actions';
-import { createChildWithTooth, readFirstRecord, renderKeepsakes } from '../keepsakeActions';
+import { pressButton, selectOption } from '../actions/controlActions';
+import { renderKeepsakes } from '../actions/keepsakeActions';
+import { openTooth } from '../actions/toothActions';
+import { readFirstRecord } from '../databaseQueries';
+import { createChildWithTooth } from '../factories/seeds';
 import { renderApp } from '../renderApp';
 
 const CARD_TEXT = [

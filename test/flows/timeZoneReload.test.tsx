@@ -1,8 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import * as Localization from 'expo-localization';
 
-import { pressButton } from '@test/actions';
 import { renderApp, returnToForeground } from '@test/renderApp';
+
+import { pressButton } from '../actions/controlActions';
 
 jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), reloadAppAsync: jest.fn() }));
 

@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  openTooth,
-  pickDate,
-  pressButton,
-  pressControl,
-  recordLostTooth,
-  selectOption,
-} from '@test/actions';
 import { renderApp, returnToForeground } from '@test/renderApp';
-import { INCISOR, readToothRecord, seedIncisor } from '@test/toothFixtures';
+
+import { pickDate, pressButton, pressControl, selectOption } from '../actions/controlActions';
+import { openTooth, recordLostTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR, seedIncisor } from '../factories/seeds';
 
 it('records the local date at 18:00 in Los Angeles', async () => {
   const device = await renderApp({ timeZone: 'America/Los_Angeles', now: '2024-06-16T01:00Z' });

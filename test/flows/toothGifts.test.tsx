@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTooth, pressButton, pressControl, selectOption } from '@test/actions';
 import { renderApp } from '@test/renderApp';
-import { type DeviceOptions, MILA, NOAH } from '@test/testDevice';
-import { INCISOR, readToothRecord, seedIncisor } from '@test/toothFixtures';
+import type { DeviceOptions } from '@test/testDevice';
 
 import type { ToothSeed } from '../../dev/seedChildren';
+import { enterText, pressButton, pressControl, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR, MILA, NOAH, seedIncisor } from '../factories/seeds';
 
 function createLossWithEuros(lostDate: string, amountMinor: number): ToothSeed {
   return { lostDate, gifts: [{ type: 'money', amountMinor, currency: 'EUR' }] };

@@ -3,13 +3,16 @@ import { Image } from 'expo-image';
 import { renameSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { enterText, openTooth, pressButton, selectOption } from '@test/actions';
-import { createImageFile } from '@test/images.fake';
-import { listFiles } from '@test/nodeFiles';
 import { launchApp, pressBackButton, renderApp } from '@test/renderApp';
-import { createTemporaryDirectory } from '@test/temporaryDirectory';
 import { createTestServices } from '@test/testDevice';
-import { INCISOR, readToothRecord, seedIncisor } from '@test/toothFixtures';
+
+import { enterText, pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR, seedIncisor } from '../factories/seeds';
+import { createImageFile } from '../fakes/images.fake';
+import { listFiles } from '../node/nodeFiles';
+import { createTemporaryDirectory } from '../node/temporaryDirectory';
 
 async function openToothWithPhotos(photoCount: number) {
   const device = await renderApp({

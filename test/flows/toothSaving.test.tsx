@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 
-import { closeCelebration, enterText, openTooth, pressButton, selectOption } from '@test/actions';
 import { launchApp, pressBackButton, renderApp, waitForIdle } from '@test/renderApp';
-import { INCISOR, readToothRecord } from '@test/toothFixtures';
+
+import { enterText, pressButton, selectOption } from '../actions/controlActions';
+import { closeCelebration, openTooth } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR } from '../factories/seeds';
 
 async function startLossWithStory(story = 'An apple') {
   const device = await renderApp();

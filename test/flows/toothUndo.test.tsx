@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, openTooth, pressButton, undoToothLoss } from '@test/actions';
-import { listFiles } from '@test/nodeFiles';
 import { renderApp } from '@test/renderApp';
-import { INCISOR, readToothRecord, seedIncisor } from '@test/toothFixtures';
 
 import type { ToothSeed } from '../../dev/seedChildren';
+import { enterText, pressButton } from '../actions/controlActions';
+import { openTooth, undoToothLoss } from '../actions/toothActions';
+import { readToothRecord } from '../databaseQueries';
+import { INCISOR, seedIncisor } from '../factories/seeds';
+import { listFiles } from '../node/nodeFiles';
 
 const FULL_RECORD: ToothSeed = {
   lostDate: '2024-06-01',

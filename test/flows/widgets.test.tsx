@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { openTab, pressButton } from '../actions';
+import { openTab, pressButton } from '../actions/controlActions';
+import { MILA } from '../factories/seeds';
 import { launchApp, renderApp } from '../renderApp';
-import { type DeviceOptions, MILA } from '../testDevice';
+import type { DeviceOptions } from '../testDevice';
 
 const isAndroid = Platform.OS === 'android';
 

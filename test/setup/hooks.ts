@@ -1,7 +1,7 @@
 import { format } from 'node:util';
 
-import { deleteTemporaryDirectories } from '../temporaryDirectory';
-import { setTimeZone } from '../timeZone';
+import { deleteTemporaryDirectories } from '../node/temporaryDirectory';
+import { setTimeZone } from '../node/timeZone';
 
 const consoleErrors: string[] = [];
 

@@ -1,5 +1,4 @@
 import 'react-native-gesture-handler/jestSetup';
-import './keepsakeModules';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/src/mock'),
@@ -34,4 +33,15 @@ jest.mock('react-native-reanimated/mock', () => {
     useReducedMotion: jest.fn(() => false),
     useSharedValue: (initialValue: unknown) => useState(() => createSharedValue(initialValue))[0],
   };
+});
+
+// Every font asset resolves to this small file, so that reading a font succeeds.
+jest.mock('expo-asset', () => {
+  const expoAsset = jest.requireActual<typeof import('expo-asset')>('expo-asset');
+  expoAsset.Asset.prototype.downloadAsync = async function () {
+    this.localUri = `file://${__filename}`;
+    this.downloaded = true;
+    return this;
+  };
+  return expoAsset;
 });

@@ -3,7 +3,7 @@ import {
   emitBackgroundEvent,
   emitForegroundEvent,
   notifeeNativeModule as nativeModule,
-} from '@test/notifeeNativeModule';
+} from '@test/fakes/notifeeNativeModule';
 
 import {
   AlarmType,

@@ -3,7 +3,7 @@ import {
   LIFETIME_PURCHASE,
   YEARLY_PRODUCT,
   YEARLY_PURCHASE,
-} from '@test/storeRecords';
+} from '@test/factories/storeRecords';
 
 import { createStoreError } from '../../../dev/billing.fake';
 import type { StoreClient, StorePurchase } from '../../../modules/store-billing/storeClient';

@@ -4,7 +4,7 @@ import {
   REGULAR_PHASE,
   TRIAL_PHASE,
   YEARLY_PRODUCT,
-} from '@test/storeRecords';
+} from '@test/factories/storeRecords';
 
 import { selectOffers } from './storeProducts';
 

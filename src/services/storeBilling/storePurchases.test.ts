@@ -1,4 +1,4 @@
-import { LIFETIME_PURCHASE, YEARLY_PURCHASE } from '@test/storeRecords';
+import { LIFETIME_PURCHASE, YEARLY_PURCHASE } from '@test/factories/storeRecords';
 
 import { toEntitlement } from './storePurchases';
 

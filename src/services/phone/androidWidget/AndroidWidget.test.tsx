@@ -1,6 +1,6 @@
-import { FREE_ENTITLEMENT } from '@/domain/entitlement';
 import { getCharacterSvg } from '@/artwork/characters';
-import { createWidgetJournal, createWidgetState, PHOTO } from '@test/widgetFixtures';
+import { FREE_ENTITLEMENT } from '@/domain/entitlement';
+import { createWidgetJournal, createWidgetState, PHOTO } from '@test/factories/widgets';
 
 import type { WidgetState } from '../../widgets';
 import { AndroidWidget } from './AndroidWidget';

@@ -1,6 +1,6 @@
-import { createNodeFiles } from '@test/nodeFiles';
-import { createTemporaryDirectory } from '@test/temporaryDirectory';
-import { createWidgetState, EXPIRES_AT, EXPIRING_ENTITLEMENT } from '@test/widgetFixtures';
+import { createWidgetState, EXPIRES_AT, EXPIRING_ENTITLEMENT } from '@test/factories/widgets';
+import { createNodeFiles } from '@test/node/nodeFiles';
+import { createTemporaryDirectory } from '@test/node/temporaryDirectory';
 
 import { WIDGET_STATE_FILE_NAME } from '../../widgets';
 import { loadWidgetEntry } from './loadWidgetEntry';

@@ -1,5 +1,5 @@
-import { pressButton } from './actions';
-import { advanceTime } from './renderApp';
+import { advanceTime } from '../renderApp';
+import { pressButton } from './controlActions';
 
 /** Presses the button that closes the Paywall, and waits for its dismissal to end. */
 export async function closePaywall(buttonName: 'Close' | 'Continue'): Promise<void> {

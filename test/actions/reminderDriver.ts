@@ -9,8 +9,9 @@ import { celebrationEnded } from '@/store/runtimeSlice';
 import { settingsApi, type SettingsChanges } from '@/store/settingsApi';
 import { teethApi } from '@/store/teethApi';
 
-import { type DeviceOptions, MILA, NOAH } from './testDevice';
-import { activateStore, createTestStore, flushStore } from './testStore';
+import { MILA, NOAH } from '../factories/seeds';
+import type { DeviceOptions } from '../testDevice';
+import { activateStore, createTestStore, flushStore } from '../testStore';
 
 export type ReminderDriver = Awaited<ReturnType<typeof createReminderDriver>>;
 

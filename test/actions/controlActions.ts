@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
-import { DATE_PICKER_LABEL } from './datePicker.fake';
-import { waitForIdle } from './renderApp';
+import { DATE_PICKER_LABEL } from '../fakes/datePicker.fake';
+import { waitForIdle } from '../renderApp';
 
 type Name = string | RegExp;
 
@@ -39,29 +39,4 @@ export async function confirmPickerValue(value: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(DATE_PICKER_LABEL), value);
   await waitForIdle();
   if (process.env.EXPO_OS === 'ios') await pressButton('Done');
-}
-
-/** Taps a tooth on a mouth diagram. */
-export function openTooth(toothName: string): Promise<void> {
-  return pressButton(new RegExp(`^${toothName}, [^,]+, `));
-}
-
-export function closeCelebration(): Promise<void> {
-  return pressButton('Tap anywhere to close');
-}
-
-/** Starts and ends on the Chart. The default `lostDate` is today. */
-export async function recordLostTooth(toothName: string, lostDate?: string): Promise<void> {
-  await openTooth(toothName);
-  await selectOption('Lost');
-  if (lostDate) await pickDate('Came out on', lostDate);
-  await pressButton('Save and celebrate');
-  await closeCelebration();
-}
-
-/** Starts and ends on the Chart. */
-export async function undoToothLoss(toothName: string): Promise<void> {
-  await openTooth(toothName);
-  await pressButton('Delete this record');
-  await pressButton('Delete');
 }

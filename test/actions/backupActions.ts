@@ -1,6 +1,6 @@
-import { pressButton } from '../actions';
-import type { FakeDocument } from '../documentPicker.fake';
+import type { FakeDocument } from '../fakes/documentPicker.fake';
 import type { TestDevice } from '../testDevice';
+import { pressButton } from './controlActions';
 
 /** Starts on the first step of the import screen. */
 export async function chooseBackup(

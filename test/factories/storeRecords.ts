@@ -1,6 +1,6 @@
 import { STORE_PRODUCT_IDS } from '@/services/storeBilling/storeProducts';
 
-import type { StoreProduct, StorePurchase } from '../modules/store-billing/storeClient';
+import type { StoreProduct, StorePurchase } from '../../modules/store-billing/storeClient';
 
 export const REGULAR_PHASE = { price: 10.99, formattedPrice: '10,99 €', period: 'P1Y' };
 export const TRIAL_PHASE = { price: 0, formattedPrice: 'Kostenlos', period: 'P1W' };

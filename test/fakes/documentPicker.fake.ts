@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 
 import type { DocumentPicker, PickedDocument } from '@/services/documentPicker';
 
-import { createTemporaryDirectory } from './temporaryDirectory';
+import { createTemporaryDirectory } from '../node/temporaryDirectory';
 
 export interface FakeDocument {
   name: string;
