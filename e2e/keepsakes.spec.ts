@@ -15,21 +15,21 @@ import { PAPER_SIZES, TOOTH_CHARACTERS } from '@/domain/settings';
 import { MAX_STORY_LENGTH } from '@/domain/tooth';
 import { TOOTH_COUNT } from '@/domain/toothPositions';
 import { createLocalization } from '@/i18n/localization';
+import { EMPTY_LOCALE } from '@test/factories/deviceLocales';
 import {
   createBook,
   createCertificate,
   createLetter,
   createLostRecord,
-  createNamedChild,
-  DEVICE_LOCALE,
 } from '@test/factories/keepsakes';
+import { createChildRow } from '@test/factories/rows';
 
 import { test } from './fixtures';
 import { composeHtml } from './keepsakes/composeHtml';
 import { findLayoutFaults } from './keepsakes/findLayoutFaults';
 import { printPageTexts } from './keepsakes/printPageTexts';
 
-const WIDEST_CHILD = createNamedChild('W'.repeat(MAX_NAME_LENGTH));
+const WIDEST_CHILD = createChildRow('W'.repeat(MAX_NAME_LENGTH));
 const WIDEST_GIFT: FairyGift = {
   id: 'gift',
   toothId: 'tooth',
@@ -55,7 +55,7 @@ function repeatToLength(pattern: string, length: number): string {
 }
 
 function listSinglePageKeepsakes(options: KeepsakeOptions): Keepsake[] {
-  const { t } = createLocalization(options.language, DEVICE_LOCALE);
+  const { t } = createLocalization(options.language, EMPTY_LOCALE);
   const record = createLostRecord(TOOTH_COUNT, { isLostDateApproximate: true });
   const fields = { ...options, child: WIDEST_CHILD, record };
   const textOptions = { ...options, childName: WIDEST_CHILD.name, remainingCount: 1 };

@@ -1,11 +1,11 @@
 import { listChildren } from '@/db/childRepository';
 import { openDatabase, type Session } from '@/db/database';
 import { keepsakeDocsTable } from '@/db/schema';
-import { getToothRecord, listLostToothRecords } from '@/db/toothRecordRepository';
+import { getToothRecord } from '@/db/toothRecordRepository';
 import { listTeeth } from '@/db/toothRepository';
 import type { KeepsakeDoc } from '@/domain/keepsakeDoc';
 import type { ToothPosition } from '@/domain/toothPositions';
-import type { LostToothRecord, ToothRecord } from '@/domain/toothRecord';
+import type { ToothRecord } from '@/domain/toothRecord';
 import type { Services } from '@/services/services';
 
 import { MILA } from './factories/seeds';
@@ -33,14 +33,4 @@ export function readToothRecord(
 
 export function readKeepsakeDocs(device: TestDevice): Promise<KeepsakeDoc[]> {
   return readDatabase(device, async (session) => session.select().from(keepsakeDocsTable));
-}
-
-/** Returns the first child's first lost tooth. */
-export function readFirstRecord(device: TestDevice): Promise<LostToothRecord> {
-  return readDatabase(device, async (session) => {
-    const [child] = await listChildren(session);
-    const [record] = await listLostToothRecords(session, child?.id ?? '');
-    if (!record) throw new Error('The first child has no lost tooth');
-    return record;
-  });
 }

@@ -11,6 +11,7 @@ import { createStore } from '@/store/createStore';
 
 import { createFakeBilling } from '../dev/billing.fake';
 import { type ChildSeed, seedChildren } from '../dev/seedChildren';
+import { US_LOCALE } from './factories/deviceLocales';
 import { MILA } from './factories/seeds';
 import { FakeDatePicker } from './fakes/datePicker.fake';
 import { createFakeDocumentPicker } from './fakes/documentPicker.fake';
@@ -28,13 +29,6 @@ import { createNodeFiles } from './node/nodeFiles';
 import { createTemporaryDirectory } from './node/temporaryDirectory';
 import { setTimeZone } from './node/timeZone';
 import { createFakeNotifier } from './notifier.fake';
-
-const US_LOCALE: DeviceLocale = {
-  languageTags: ['en-US'],
-  regionCode: 'US',
-  currencyCode: 'USD',
-  uses24HourClock: null,
-};
 
 export interface DeviceOptions {
   /** Local time, unless it has an offset. */

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { composeKeepsake, type DocumentContext } from '@/documents/composeKeepsake';
 import type { Keepsake } from '@/domain/keepsake';
 import type { JpegOptions } from '@/services/imageEncoder';
-import { DEVICE_LOCALE } from '@test/factories/keepsakes';
+import { EMPTY_LOCALE } from '@test/factories/deviceLocales';
 import { createNodeFiles } from '@test/node/nodeFiles';
 
 const files = createNodeFiles(resolve('test-results/keepsake-files'));
@@ -32,7 +32,7 @@ async function encodeNoise(_sourceUri: string, { maxLongEdge, quality }: JpegOpt
 }
 
 const CONTEXT: DocumentContext = {
-  deviceLocale: DEVICE_LOCALE,
+  deviceLocale: EMPTY_LOCALE,
   fonts: {
     sans: readFont('dm-sans/400Regular/DMSans_400Regular'),
     sansBold: readFont('dm-sans/700Bold/DMSans_700Bold'),

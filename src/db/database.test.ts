@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 
-import type { Child } from '@/domain/child';
-import { createTeeth } from '@test/factories/rows';
+import { createChildRow, createTeeth } from '@test/factories/rows';
 import { createNodeDatabaseFile } from '@test/node/nodeDatabaseFile';
 import { createTemporaryDirectory } from '@test/node/temporaryDirectory';
 
@@ -17,20 +16,9 @@ beforeEach(async () => {
   );
 });
 
-function createChild(name: string): Child {
-  return {
-    id: name,
-    name,
-    birthDate: '2018-03-10',
-    colour: '#F5C4DD',
-    createdAt: '2024-01-01T00:00:00.000Z',
-    sortOrder: 0,
-  };
-}
-
 function insertChildAndThrow(name: string): Promise<void> {
   return database.write(async (session) => {
-    await insertChild(session, createChild(name));
+    await insertChild(session, createChildRow(name));
     throw new Error('Injected failure');
   });
 }
@@ -44,10 +32,10 @@ it('rolls back a write that throws', async () => {
 it('keeps a concurrent write out of a failing transaction', async () => {
   await Promise.allSettled([
     insertChildAndThrow('Mila'),
-    database.write((session) => insertChild(session, createChild('Noah'))),
+    database.write((session) => insertChild(session, createChildRow('Noah'))),
   ]);
 
-  expect(await database.read(listChildren)).toEqual([createChild('Noah')]);
+  expect(await database.read(listChildren)).toEqual([createChildRow('Noah')]);
 });
 
 it('enforces foreign keys', async () => {
@@ -57,7 +45,7 @@ it('enforces foreign keys', async () => {
 });
 
 it('stores SQL in a name as text', async () => {
-  const child = createChild("'); DROP TABLE children; --");
+  const child = createChildRow("'); DROP TABLE children; --");
 
   await database.write((session) => insertChild(session, child));
 

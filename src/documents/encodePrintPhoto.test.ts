@@ -1,5 +1,5 @@
 import type { ImageEncoder } from '@/services/imageEncoder';
-import { createPhoto } from '@test/factories/keepsakes';
+import { createPortraitPhoto } from '@test/factories/keepsakes';
 import { createNodeFiles } from '@test/node/nodeFiles';
 import { createTemporaryDirectory } from '@test/node/temporaryDirectory';
 
@@ -21,7 +21,7 @@ async function listEncodedLongEdges(bytesPerPixel: number): Promise<number[]> {
       return image;
     },
   };
-  await encodePrintPhoto({ files, imageEncoder }, createPhoto('tooth', 0), {
+  await encodePrintPhoto({ files, imageEncoder }, createPortraitPhoto('tooth', 0), {
     width: 300,
     height: 300,
   });

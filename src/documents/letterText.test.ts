@@ -4,12 +4,12 @@ import { LETTER_TEMPLATE_IDS } from '@/domain/keepsakeDoc';
 import { type Language, LANGUAGES } from '@/domain/language';
 import { TOOTH_CHARACTERS } from '@/domain/settings';
 import { createLocalization } from '@/i18n/localization';
-import { DEVICE_LOCALE } from '@test/factories/keepsakes';
+import { EMPTY_LOCALE } from '@test/factories/deviceLocales';
 
 import { createLetterBody } from './letterText';
 
 function listLetterBodies(language: Language, remainingCount: number): string[] {
-  const { t } = createLocalization(language, DEVICE_LOCALE);
+  const { t } = createLocalization(language, EMPTY_LOCALE);
   const childName = 'W'.repeat(MAX_NAME_LENGTH);
   return LETTER_TEMPLATE_IDS.flatMap((templateId) =>
     TOOTH_CHARACTERS.map((toothCharacter) =>

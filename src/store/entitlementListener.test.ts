@@ -53,7 +53,7 @@ it('keeps a purchase for the next launch without a network', async () => {
 
 it('grants a purchase that cannot be saved', async () => {
   const { store } = await createTestStore();
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  jest.spyOn(console, 'warn').mockImplementation();
   jest.spyOn(store.context.database, 'write').mockRejectedValue(new Error('SQLITE_FULL'));
 
   expect(await purchaseLifetime(store)).toBe('purchased');
@@ -83,7 +83,7 @@ it('removes Plus when the store announces a refund', async () => {
 
 it('removes Plus on foreground after a refund that the store did not announce', async () => {
   const device = await createTestDevice({ plan: 'lifetime' });
-  jest.spyOn(device.billing, 'subscribe').mockImplementation(() => {});
+  jest.spyOn(device.billing, 'subscribe').mockImplementation();
   const store = await launchStore(device);
   device.billing.setOwnedProduct('none');
 

@@ -1,7 +1,10 @@
+import assert from 'node:assert';
+
 import type { ProductType } from '@/domain/entitlement';
-import { readFirstRecord } from '@test/databaseQueries';
+import { isToothLost } from '@/domain/tooth';
+import { readToothRecord } from '@test/databaseQueries';
 import { createLetter } from '@test/factories/keepsakes';
-import { createChildWithTooth } from '@test/factories/seeds';
+import { createChildWithIncisor } from '@test/factories/seeds';
 import { createTestStore } from '@test/testStore';
 
 import { keepsakesApi } from './keepsakesApi';
@@ -10,8 +13,10 @@ import { teethApi } from './teethApi';
 const { saveLetter, outputKeepsake } = keepsakesApi.endpoints;
 
 async function createStoreWithLetter(plan: ProductType) {
-  const device = await createTestStore({ plan, children: [createChildWithTooth()] });
-  return { ...device, letter: createLetter({ record: await readFirstRecord(device) }) };
+  const device = await createTestStore({ plan, children: [createChildWithIncisor()] });
+  const { tooth, photos, gifts } = await readToothRecord(device);
+  assert(isToothLost(tooth));
+  return { ...device, letter: createLetter({ record: { tooth, photos, gifts, ordinal: 1 } }) };
 }
 
 it('refuses to save a letter on the free tier', async () => {

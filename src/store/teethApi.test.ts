@@ -1,6 +1,6 @@
 import { keepsakeDocsTable } from '@/db/schema';
 import type { ProductType } from '@/domain/entitlement';
-import { readDatabase, readToothRecord } from '@test/databaseQueries';
+import { readKeepsakeDocs, readToothRecord } from '@test/databaseQueries';
 import { MILA, NOAH } from '@test/factories/seeds';
 import { createTestStore } from '@test/testStore';
 
@@ -19,7 +19,7 @@ async function createFamilyStore(plan: ProductType = 'lifetime') {
     store: device.store,
     lostTooth: (await readToothRecord(device)).tooth,
     looseTooth: (await readToothRecord(device, 'upperLeftCanine')).tooth,
-    firmTooth: (await readToothRecord(device, 'upperRightCanine')).tooth,
+    emptyTooth: (await readToothRecord(device, 'upperRightCanine')).tooth,
     siblingTooth: (await readToothRecord(device, 'upperRightCanine', 'Noah')).tooth,
   };
 }
@@ -30,18 +30,18 @@ function createLoss(toothId: string, lostDate: string) {
 
 describe('addEarlierTeeth', () => {
   it('saves no tooth when a later one is invalid', async () => {
-    const { device, store, firmTooth, looseTooth } = await createFamilyStore();
+    const { device, store, emptyTooth, looseTooth } = await createFamilyStore();
     const losses = [
-      createLoss(firmTooth.id, '2024-01-01'),
+      createLoss(emptyTooth.id, '2024-01-01'),
       createLoss(looseTooth.id, '2030-01-01'),
     ];
 
     const { error } = await store.dispatch(
-      addEarlierTeeth.initiate({ childId: firmTooth.childId, losses }),
+      addEarlierTeeth.initiate({ childId: emptyTooth.childId, losses }),
     );
 
     expect(error).toMatchObject({ code: 'dateInFuture' });
-    expect((await readToothRecord(device, firmTooth.position)).tooth).toEqual(firmTooth);
+    expect((await readToothRecord(device, emptyTooth.position)).tooth).toEqual(emptyTooth);
   });
 
   it('refuses a read-only child', async () => {
@@ -85,9 +85,9 @@ describe('moveToothRecord', () => {
       moveToothRecord.initiate({ sourceToothId: toothId, targetToothId: siblingTooth.id }),
     );
 
-    expect(
-      await readDatabase(device, async (session) => session.select().from(keepsakeDocsTable)),
-    ).toMatchObject([{ id: 'letter-1', toothId: siblingTooth.id, childId: siblingTooth.childId }]);
+    expect(await readKeepsakeDocs(device)).toMatchObject([
+      { id: 'letter-1', toothId: siblingTooth.id, childId: siblingTooth.childId },
+    ]);
   });
 });
 
@@ -104,10 +104,10 @@ describe('saveTooth', () => {
   });
 
   it('refuses to remove a loss, which needs a confirmed undo', async () => {
-    const { store, lostTooth, firmTooth } = await createFamilyStore();
+    const { store, lostTooth, emptyTooth } = await createFamilyStore();
 
     const { error } = await store.dispatch(
-      saveTooth.initiate({ toothId: lostTooth.id, fields: firmTooth, photos: [], gifts: [] }),
+      saveTooth.initiate({ toothId: lostTooth.id, fields: emptyTooth, photos: [], gifts: [] }),
     );
 
     expect(error).toEqual({ code: 'invalidToothState' });

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/renderApp';
 
-import { enterText, pickDate, pressButton } from '../actions/controlActions';
+import { fillChildForm } from '../actions/childActions';
+import { pressButton } from '../actions/controlActions';
 
 describe('after the first child is saved on a fresh install', () => {
   beforeEach(async () => {
     await renderApp({ children: [] });
     await pressButton('Get started');
-    await enterText('Name', 'Mila');
-    await pickDate('Birthday', '2018-03-10');
+    await fillChildForm('Mila', '2018-03-10');
     await pressButton('Open Mila’s chart');
   });
 

@@ -1,12 +1,11 @@
 import { renderApp } from '@test/renderApp';
 
 import { recordLostTooth, undoToothLoss } from '../actions/toothActions';
-
-const TOOTH_NAME = 'Lower left central incisor';
+import { INCISOR } from '../factories/seeds';
 
 async function recordLossInAfternoon() {
   const device = await renderApp({ now: '2024-06-15T15:00' });
-  await recordLostTooth(TOOTH_NAME);
+  await recordLostTooth(INCISOR);
   return device;
 }
 
@@ -30,7 +29,7 @@ describe('a tooth that is marked lost today at 15:00', () => {
   it('fires no notification when the loss is undone first', async () => {
     const { notifier } = await recordLossInAfternoon();
 
-    await undoToothLoss(TOOTH_NAME);
+    await undoToothLoss(INCISOR);
     jest.setSystemTime(new Date('2024-06-15T20:00'));
 
     expect(notifier.getFiredNotifications()).toEqual([]);

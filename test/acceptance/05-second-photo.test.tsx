@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { renderApp } from '@test/renderApp';
 import type { TestDevice } from '@test/testDevice';
@@ -6,9 +7,8 @@ import type { TestDevice } from '@test/testDevice';
 import { enterText, pressButton } from '../actions/controlActions';
 import { closePaywall, purchasePlus } from '../actions/paywallActions';
 import { openTooth } from '../actions/toothActions';
-import { MILA } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 
-const TOOTH_NAME = 'Lower left central incisor';
 const STORY = 'In an apple';
 
 describe('adding a second photo on the free tier', () => {
@@ -16,9 +16,9 @@ describe('adding a second photo on the free tier', () => {
   const countCameraLaunches = () => device.imagePicker.pickImages.mock.calls.length;
 
   beforeEach(async () => {
-    const teeth = { lowerLeftCentralIncisor: { lostDate: '2024-06-01', photoCount: 1 } };
-    device = await renderApp({ children: [{ ...MILA, teeth }] });
-    await openTooth(TOOTH_NAME);
+    const children = [createChildWithIncisor({ lostDate: '2024-06-01', photoCount: 1 })];
+    device = await renderApp({ children });
+    await openTooth(INCISOR);
     await enterText('How it came out', STORY);
     await pressButton('Take photo');
   });
@@ -45,14 +45,14 @@ describe('adding a second photo on the free tier', () => {
 
     await pressButton('Continue');
 
-    expect(countCameraLaunches()).toBe(process.env.EXPO_OS === 'ios' ? 0 : 1);
+    expect(countCameraLaunches()).toBe(Platform.OS === 'ios' ? 0 : 1);
   });
 
   it('saves the photo together with the draft after a purchase', async () => {
     await purchasePlus();
     await pressButton('Save');
 
-    await openTooth(TOOTH_NAME);
+    await openTooth(INCISOR);
 
     expect(screen.getByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
     expect(screen.getByLabelText('How it came out')).toHaveDisplayValue(STORY);

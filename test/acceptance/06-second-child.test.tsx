@@ -4,7 +4,8 @@ import { listChildren } from '@/db/childRepository';
 import { renderApp } from '@test/renderApp';
 import type { TestDevice } from '@test/testDevice';
 
-import { enterText, openTab, pickDate, pressButton } from '../actions/controlActions';
+import { fillChildForm } from '../actions/childActions';
+import { openTab, pressButton } from '../actions/controlActions';
 import { purchasePlus } from '../actions/paywallActions';
 import { readDatabase } from '../databaseQueries';
 
@@ -23,8 +24,7 @@ describe('adding a second child on the free tier', () => {
 
   it('saves the child after a purchase', async () => {
     await purchasePlus();
-    await enterText('Name', 'Noah');
-    await pickDate('Birthday', '2020-09-02');
+    await fillChildForm('Noah', '2020-09-02');
     await pressButton('Save');
 
     expect(await readDatabase(device, listChildren)).toMatchObject([

@@ -4,7 +4,8 @@ import { listChildren } from '@/db/childRepository';
 import { launchApp } from '@test/renderApp';
 import { createTestDevice, type TestDevice } from '@test/testDevice';
 
-import { enterText, openTab, pickDate, pressButton } from '../actions/controlActions';
+import { fillChildForm } from '../actions/childActions';
+import { openTab, pressButton } from '../actions/controlActions';
 import { getRenderedPageTexts } from '../actions/keepsakeActions';
 import { readDatabase } from '../databaseQueries';
 import { CHILD_WITH_THREE_TEETH } from '../factories/seeds';
@@ -21,8 +22,7 @@ describe('in airplane mode with a cached Lifetime entitlement', () => {
   it('saves a second child', async () => {
     await openTab('Children');
     await pressButton('Add a child');
-    await enterText('Name', 'Noah');
-    await pickDate('Birthday', '2020-09-02');
+    await fillChildForm('Noah', '2020-09-02');
     await pressButton('Save');
 
     expect(await readDatabase(device, listChildren)).toHaveLength(2);

@@ -1,5 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import type { Role } from 'react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform, type Role } from 'react-native';
 
 import { DATE_PICKER_LABEL } from '../fakes/datePicker.fake';
 import { waitForIdle } from '../renderApp';
@@ -13,6 +13,16 @@ export async function pressControl(role: Role, name: Name): Promise<void> {
 
 export function pressButton(name: Name): Promise<void> {
   return pressControl('button', name);
+}
+
+/** Presses twice before React renders, as a fast double tap does. */
+export async function doublePressButton(name: Name): Promise<void> {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await waitForIdle();
 }
 
 export function selectOption(name: Name): Promise<void> {
@@ -38,5 +48,5 @@ export async function pickDate(label: Name, value: string): Promise<void> {
 export async function confirmPickerValue(value: string): Promise<void> {
   fireEvent.changeText(screen.getByLabelText(DATE_PICKER_LABEL), value);
   await waitForIdle();
-  if (process.env.EXPO_OS === 'ios') await pressButton('Done');
+  if (Platform.OS === 'ios') await pressButton('Done');
 }

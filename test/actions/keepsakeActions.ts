@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createChildWithTooth } from '../factories/seeds';
+import { createChildWithIncisor } from '../factories/seeds';
 import { extractText, HTML_PREVIEW_TEST_ID } from '../fakes/htmlPreview.fake';
 import { renderApp } from '../renderApp';
 import type { DeviceOptions, TestDevice } from '../testDevice';
@@ -13,7 +13,7 @@ export async function renderKeepsakes(
 ): Promise<TestDevice> {
   const device = await renderApp({
     plan: 'lifetime',
-    children: [createChildWithTooth()],
+    children: [createChildWithIncisor()],
     initialUrl: '/keepsakes',
     ...options,
   });

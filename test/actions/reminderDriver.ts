@@ -1,6 +1,5 @@
-import { listChildren } from '@/db/childRepository';
 import { remindersTable, teethTable } from '@/db/schema';
-import { getTooth, listTeeth } from '@/db/toothRepository';
+import { getTooth } from '@/db/toothRepository';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { Tooth, ToothFields } from '@/domain/tooth';
 import type { ToothPosition } from '@/domain/toothPositions';
@@ -9,6 +8,7 @@ import { celebrationEnded } from '@/store/runtimeSlice';
 import { settingsApi, type SettingsChanges } from '@/store/settingsApi';
 import { teethApi } from '@/store/teethApi';
 
+import { readToothRecord } from '../databaseQueries';
 import { MILA, NOAH } from '../factories/seeds';
 import type { DeviceOptions } from '../testDevice';
 import { activateStore, createTestStore, flushStore } from '../testStore';
@@ -27,14 +27,8 @@ export async function createReminderDriver(options?: DeviceOptions) {
   const { database } = store.context;
   const endpoints = { ...teethApi.endpoints, ...childrenApi.endpoints, ...settingsApi.endpoints };
 
-  function findTooth(childName: string, position: ToothPosition): Promise<Tooth> {
-    return database.read(async (session) => {
-      const child = (await listChildren(session)).find(({ name }) => name === childName);
-      const teeth = child ? await listTeeth(session, child.id) : [];
-      const tooth = teeth.find((candidate) => candidate.position === position);
-      if (!tooth) throw new Error(`No child is named ${childName}`);
-      return tooth;
-    });
+  async function readTooth(position: ToothPosition, childName: string): Promise<Tooth> {
+    return (await readToothRecord(device, position, childName)).tooth;
   }
 
   async function saveTooth({ id: toothId }: Tooth, changes: Partial<ToothFields>) {
@@ -53,9 +47,9 @@ export async function createReminderDriver(options?: DeviceOptions) {
 
   return {
     ...device,
-    tooth: await findTooth('Mila', 'lowerLeftCentralIncisor'),
-    secondTooth: await findTooth('Mila', 'lowerRightCentralIncisor'),
-    siblingTooth: await findTooth('Noah', 'upperLeftCanine'),
+    tooth: await readTooth('lowerLeftCentralIncisor', 'Mila'),
+    secondTooth: await readTooth('lowerRightCentralIncisor', 'Mila'),
+    siblingTooth: await readTooth('upperLeftCanine', 'Noah'),
     saveTooth,
     endCelebration,
     async recordLoss(tooth: Tooth, changes?: Partial<ToothFields>) {

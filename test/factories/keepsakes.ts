@@ -1,5 +1,3 @@
-import type { Child } from '@/domain/child';
-import type { DeviceLocale } from '@/domain/deviceLocale';
 import type { Book, Certificate, KeepsakeOptions, Letter } from '@/domain/keepsake';
 import { BOOK_TEMPLATE_ID } from '@/domain/keepsakeDoc';
 import type { Photo } from '@/domain/photo';
@@ -7,38 +5,13 @@ import { INITIAL_TOOTH_FIELDS, type LostTooth } from '@/domain/tooth';
 import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 import type { LostToothRecord } from '@/domain/toothRecord';
 
-export const DEVICE_LOCALE: DeviceLocale = {
-  languageTags: [],
-  regionCode: null,
-  currencyCode: null,
-  uses24HourClock: null,
-};
+import { createChildRow, CREATED_AT, createPhotoRow } from './rows';
 
-const TIMESTAMP = '2024-06-15T12:00:00.000Z';
+const CHILD = createChildRow('Mila');
 const OPTIONS: KeepsakeOptions = { paperSize: 'a4', language: 'en', toothCharacter: 'fairy' };
 
-export function createNamedChild(name: string): Child {
-  return {
-    id: 'child',
-    name,
-    birthDate: '2018-03-10',
-    colour: '#F5C4DD',
-    createdAt: TIMESTAMP,
-    sortOrder: 0,
-  };
-}
-
-export function createPhoto(toothId: string, order: number): Photo {
-  const id = `${toothId}-photo-${order}`;
-  return {
-    id,
-    toothId,
-    order,
-    fileUri: `photos/${id}.jpg`,
-    width: 1536,
-    height: 2048,
-    takenAt: TIMESTAMP,
-  };
+export function createPortraitPhoto(toothId: string, order: number): Photo {
+  return { ...createPhotoRow(toothId, order), width: 1536, height: 2048 };
 }
 
 /** Teeth are lost in the order of `TOOTH_POSITIONS`, one a day from 11 September 2024. */
@@ -54,14 +27,14 @@ export function createLostRecord(
     tooth: {
       ...INITIAL_TOOTH_FIELDS,
       id,
-      childId: 'child',
+      childId: CHILD.id,
       position,
       state: 'lost',
       lostDate: `2024-09-${10 + ordinal}`,
-      updatedAt: TIMESTAMP,
+      updatedAt: CREATED_AT,
       ...fields,
     },
-    photos: Array.from({ length: photoCount }, (_, order) => createPhoto(id, order)),
+    photos: Array.from({ length: photoCount }, (_, order) => createPortraitPhoto(id, order)),
     gifts: [],
   };
 }
@@ -71,7 +44,7 @@ export function createLetter(fields: Partial<Letter> = {}): Letter {
     ...OPTIONS,
     kind: 'letter',
     templateId: 'firstTooth',
-    child: createNamedChild('Mila'),
+    child: CHILD,
     record: createLostRecord(1),
     body: 'Dear Mila,\n\nWhat a tooth!',
     ...fields,
@@ -83,7 +56,7 @@ export function createCertificate(fields: Partial<Certificate> = {}): Certificat
     ...OPTIONS,
     kind: 'certificate',
     templateId: 'lostTooth',
-    child: createNamedChild('Mila'),
+    child: CHILD,
     record: createLostRecord(1),
     firstRecord: createLostRecord(1),
     ...fields,
@@ -95,7 +68,7 @@ export function createBook(fields: Partial<Book> = {}): Book {
     ...OPTIONS,
     kind: 'book',
     templateId: BOOK_TEMPLATE_ID,
-    child: createNamedChild('Mila'),
+    child: CHILD,
     records: [createLostRecord(1)],
     includesGifts: true,
     ...fields,

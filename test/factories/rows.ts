@@ -28,6 +28,15 @@ export function createToothRows(child: Child, fields: FieldsByPosition = {}): To
   }));
 }
 
+/** Returns Mila's 20 teeth. */
+export function createTeeth(fields?: FieldsByPosition): Tooth[] {
+  return createToothRows(createChildRow('Mila'), fields);
+}
+
+export function createLostFields(lostDate: string, fields?: Partial<ToothFields>): ToothFields {
+  return { ...INITIAL_TOOTH_FIELDS, state: 'lost', lostDate, ...fields };
+}
+
 export function createPhotoRow(toothId: string, order = 0): Photo {
   const id = `${toothId}-${order}`;
   const fileUri = getPhotoFileUri(id);
@@ -48,17 +57,17 @@ export function createSingleChildRows(name: string, lostDate = '2024-05-01'): Jo
   };
 }
 
-const MILA = createChildRow('Mila');
-const NOAH = { ...createChildRow('Noah', 1), birthDate: '2016-11-30', colour: '#BBDAF7' };
+const MILA_ROW = createChildRow('Mila');
+const NOAH_ROW = { ...createChildRow('Noah', 1), birthDate: '2016-11-30', colour: '#BBDAF7' };
 const MILA_TOOTH_ID = 'mila-lowerLeftCentralIncisor';
 const NOAH_TOOTH_ID = 'noah-upperRightCentralIncisor';
 const EMPTY_GIFT = { ...EMPTY_GIFT_FIELDS, toothId: MILA_TOOTH_ID, letterDocId: null };
 
 /** Two children with every tooth state, three photos, every gift type and a letter. */
 export const FAMILY_ROWS: JournalRows = {
-  children: [MILA, NOAH],
+  children: [MILA_ROW, NOAH_ROW],
   teeth: [
-    ...createToothRows(MILA, {
+    ...createToothRows(MILA_ROW, {
       lowerLeftCentralIncisor: {
         state: 'lost',
         looseDate: '2024-05-20',
@@ -67,7 +76,7 @@ export const FAMILY_ROWS: JournalRows = {
       },
       lowerRightCentralIncisor: { state: 'loose', looseDate: '2024-06-10' },
     }),
-    ...createToothRows(NOAH, {
+    ...createToothRows(NOAH_ROW, {
       upperRightCentralIncisor: {
         state: 'adultErupted',
         lostDate: '2023-09-15',
@@ -95,7 +104,7 @@ export const FAMILY_ROWS: JournalRows = {
   keepsakeDocs: [
     {
       id: 'first-letter',
-      childId: MILA.id,
+      childId: MILA_ROW.id,
       toothId: MILA_TOOTH_ID,
       kind: 'letter',
       templateId: 'firstTooth',
@@ -104,23 +113,5 @@ export const FAMILY_ROWS: JournalRows = {
       letter: { body: 'Quelle jolie dent !\n\nÀ bientôt', language: 'fr', toothCharacter: 'mouse' },
     },
   ],
-  settings: { ...createDefaultSettings('en'), numbering: 'fdi', activeChildId: MILA.id },
+  settings: { ...createDefaultSettings('en'), numbering: 'fdi', activeChildId: MILA_ROW.id },
 };
-
-/** Returns 20 teeth. Each tooth's id is its position. */
-export function createTeeth(
-  fieldsByPosition: Partial<Record<ToothPosition, Partial<ToothFields>>> = {},
-): Tooth[] {
-  return TOOTH_POSITIONS.map((position) => ({
-    ...INITIAL_TOOTH_FIELDS,
-    ...fieldsByPosition[position],
-    id: position,
-    childId: 'child',
-    position,
-    updatedAt: '2024-01-01T00:00:00.000Z',
-  }));
-}
-
-export function createLostFields(lostDate: string, fields?: Partial<ToothFields>): ToothFields {
-  return { ...INITIAL_TOOTH_FIELDS, state: 'lost', lostDate, ...fields };
-}

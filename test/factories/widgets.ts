@@ -1,10 +1,12 @@
+import { addDaysToDate } from '@/domain/calendarDate';
 import { type Entitlement, FREE_ENTITLEMENT } from '@/domain/entitlement';
 import type { PhotoFields } from '@/domain/photo';
-import { INITIAL_TOOTH_FIELDS, type Tooth } from '@/domain/tooth';
-import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 import { createLocalization } from '@/i18n/localization';
 import type { WidgetState } from '@/services/widgets';
 import { buildWidgetState, type WidgetInput, type WidgetJournal } from '@/widgets/buildWidgetState';
+
+import { US_LOCALE } from './deviceLocales';
+import { createLostFields, createTeeth } from './rows';
 
 const NOW = '2024-06-25T15:00:00.000Z';
 
@@ -30,17 +32,11 @@ export const PHOTO: PhotoFields = {
 
 /** Mila lost one tooth a day from June 1, 2024. */
 export function createWidgetJournal(lostCount: number, photo: PhotoFields | null): WidgetJournal {
-  const teeth = TOOTH_POSITIONS.map((position, index): Tooth => ({
-    ...INITIAL_TOOTH_FIELDS,
-    id: position,
-    childId: 'child',
-    position,
-    updatedAt: NOW,
-    ...(index < lostCount && {
-      state: 'lost',
-      lostDate: `2024-06-${String(index + 1).padStart(2, '0')}`,
-    }),
-  }));
+  const teeth = createTeeth().map((tooth, index) =>
+    index < lostCount
+      ? { ...tooth, ...createLostFields(addDaysToDate('2024-06-01', index)) }
+      : tooth,
+  );
   return { child: { name: 'Mila' }, teeth, photo };
 }
 
@@ -51,12 +47,7 @@ export function createWidgetState(overrides?: Partial<WidgetInput>): WidgetState
     entitlement: RENEWING_ENTITLEMENT,
     now: new Date(NOW),
     toothCharacter: 'fairy',
-    localization: createLocalization('en', {
-      languageTags: ['en-US'],
-      regionCode: 'US',
-      currencyCode: 'USD',
-      uses24HourClock: null,
-    }),
+    localization: createLocalization('en', US_LOCALE),
     ...overrides,
   });
 }

@@ -10,8 +10,8 @@ import {
   getRenderedPageTexts,
   renderKeepsakes,
 } from '../actions/keepsakeActions';
-import { readFirstRecord } from '../databaseQueries';
-import { CHILD_WITH_THREE_TEETH, createChildWithTooth } from '../factories/seeds';
+import { readToothRecord } from '../databaseQueries';
+import { CHILD_WITH_THREE_TEETH, createChildWithIncisor } from '../factories/seeds';
 import { createFakeImageEncoder } from '../fakes/images.fake';
 import { listFiles } from '../node/nodeFiles';
 import { advanceTime } from '../renderApp';
@@ -20,7 +20,9 @@ import type { TestDevice } from '../testDevice';
 const GIFTS: ToothSeed['gifts'] = [{ type: 'money', amountMinor: 200, currency: 'EUR' }];
 
 const renderOneToothBook = (toothSeed: ToothSeed) =>
-  renderKeepsakes('Book', { children: [createChildWithTooth(toothSeed)] });
+  renderKeepsakes('Book', {
+    children: [createChildWithIncisor({ lostDate: '2024-06-15', ...toothSeed })],
+  });
 const renderThreeToothBook = () => renderKeepsakes('Book', { children: [CHILD_WITH_THREE_TEETH] });
 
 function countPhotosPerPage(device: TestDevice): number[] {
@@ -100,7 +102,7 @@ describe('photos', () => {
 
   it('are skipped when their file is missing', async () => {
     const device = await renderOneToothBook({ photoCount: 3 });
-    const [photo] = (await readFirstRecord(device)).photos;
+    const [photo] = (await readToothRecord(device)).photos;
     await device.files.deleteFile(resolveDocumentUri(device.files, photo?.fileUri ?? ''));
 
     await pressButton('Print');

@@ -6,7 +6,7 @@ import { renderApp } from '@test/renderApp';
 
 import { pressButton, selectOption } from '../actions/controlActions';
 import { closeCelebration, openTooth } from '../actions/toothActions';
-import { INCISOR, MILA, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR, MILA } from '../factories/seeds';
 
 const { useReducedMotion } = jest.requireMock<{ useReducedMotion: jest.Mock }>(
   'react-native-reanimated',
@@ -72,7 +72,7 @@ it('replays with the count at the time of that tooth', async () => {
 });
 
 it('returns from a replay to the tooth', async () => {
-  await renderApp({ children: seedIncisor({ lostDate: '2024-01-01' }) });
+  await renderApp({ children: [createChildWithIncisor({ lostDate: '2024-01-01' })] });
   await openTooth(INCISOR);
   await pressButton('Celebrate again');
 

@@ -4,7 +4,7 @@ import { TOOTH_POSITIONS } from '@/domain/toothPositions';
 import { advanceTime, renderApp, waitForIdle } from '@test/renderApp';
 
 import { recordLostTooth } from '../actions/toothActions';
-import { INCISOR, MILA, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR, MILA } from '../factories/seeds';
 
 it.each([
   ['Wiggly', { looseDate: '2024-06-01' }],
@@ -13,7 +13,7 @@ it.each([
 ])(
   'tells a screen reader a tooth’s name, number and the state %s',
   async (stateName, toothSeed) => {
-    await renderApp({ children: seedIncisor(toothSeed) });
+    await renderApp({ children: [createChildWithIncisor(toothSeed)] });
 
     expect(screen.getByRole('button', { name: `${INCISOR}, O, ${stateName}` })).toBeOnTheScreen();
   },
@@ -56,7 +56,7 @@ describe('the hint card', () => {
   });
 
   it('says how long a tooth has been loose', async () => {
-    await renderApp({ children: seedIncisor({ looseDate: '2024-06-09' }) });
+    await renderApp({ children: [createChildWithIncisor({ looseDate: '2024-06-09' })] });
 
     expect(screen.getByText(`${INCISOR}, for 6 days`)).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('the hint card', () => {
   });
 
   it('otherwise names the tooth that usually goes next', async () => {
-    await renderApp({ children: seedIncisor({ lostDate: '2024-06-01' }) });
+    await renderApp({ children: [createChildWithIncisor({ lostDate: '2024-06-01' })] });
 
     expect(screen.getByRole('button', { name: 'Often next, at 6–7 years' })).toHaveTextContent(
       /Lower right central incisor/,

@@ -1,13 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { launchApp, renderApp, waitForIdle } from '@test/renderApp';
+import { launchApp, renderApp } from '@test/renderApp';
 import type { DeviceOptions } from '@test/testDevice';
 
-import { enterText, openTab, pickDate, pressButton } from '../actions/controlActions';
+import { fillChildForm, getChildSwitcher } from '../actions/childActions';
+import {
+  doublePressButton,
+  enterText,
+  openTab,
+  pickDate,
+  pressButton,
+} from '../actions/controlActions';
 import { closePaywall, purchasePlus } from '../actions/paywallActions';
-import { MILA, NOAH } from '../factories/seeds';
+import { createChildWithIncisor, MILA, NOAH } from '../factories/seeds';
 
-const MILA_WITH_LOSS = { ...MILA, teeth: { lowerLeftCentralIncisor: { lostDate: '2024-05-01' } } };
+const MILA_WITH_LOSS = createChildWithIncisor({ lostDate: '2024-05-01' });
 
 function renderChildren(options?: DeviceOptions) {
   return renderApp({ initialUrl: '/children', ...options });
@@ -34,7 +41,7 @@ describe('the list', () => {
 
     await pressButton('Noah');
 
-    expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+    expect(getChildSwitcher()).toHaveTextContent(/Noah/);
   });
 
   it('keeps the pressed child active after a restart', async () => {
@@ -43,7 +50,7 @@ describe('the list', () => {
 
     await launchApp(device);
 
-    expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+    expect(getChildSwitcher()).toHaveTextContent(/Noah/);
   });
 
   it('marks only the children beyond the free tier as read-only', async () => {
@@ -59,8 +66,7 @@ describe('adding a child', () => {
     await renderChildren({ plan: 'lifetime' });
 
     await pressButton('Add a child');
-    await enterText('Name', ' Noah ');
-    await pickDate('Birthday', '2016-09-02');
+    await fillChildForm(' Noah ', '2016-09-02');
     await pressButton('Save');
 
     expect(getChildCard('Noah')).toHaveTextContent(/7 y 9 m today/);
@@ -69,13 +75,9 @@ describe('adding a child', () => {
   it('adds one child on a double tap', async () => {
     await renderChildren({ plan: 'lifetime' });
     await pressButton('Add a child');
-    await enterText('Name', 'Noah');
-    await pickDate('Birthday', '2016-09-02');
+    await fillChildForm('Noah', '2016-09-02');
 
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await waitForIdle();
+    await doublePressButton('Save');
 
     expect(screen.getAllByRole('button', { name: 'Edit Noah' })).toHaveLength(1);
   });
@@ -111,12 +113,11 @@ describe('adding a child', () => {
   it('saves after a purchase when a link opens the form on the free tier', async () => {
     await renderApp({ initialUrl: '/child-form' });
 
-    await enterText('Name', 'Noah');
-    await pickDate('Birthday', '2016-09-02');
+    await fillChildForm('Noah', '2016-09-02');
     await pressButton('Save');
     await purchasePlus();
 
-    expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+    expect(getChildSwitcher()).toHaveTextContent(/Noah/);
   });
 });
 
@@ -129,7 +130,7 @@ describe('editing a child', () => {
     await pressButton('Save');
     await openTab('Chart');
 
-    expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Emilia/);
+    expect(getChildSwitcher()).toHaveTextContent(/Emilia/);
   });
 
   it('rejects a birthday after a recorded tooth', async () => {

@@ -12,6 +12,7 @@ import {
 import { renderApp } from '@test/renderApp';
 import type { DeviceOptions, TestDevice } from '@test/testDevice';
 
+import { getChildSwitcher } from '../actions/childActions';
 import { enterText, openTab, pressButton } from '../actions/controlActions';
 import { readDatabase } from '../databaseQueries';
 import { MILA, NOAH } from '../factories/seeds';
@@ -71,7 +72,7 @@ it('activates the sibling of a deleted active child', async () => {
   await confirmDeletion('Mila');
   await openTab('Chart');
 
-  expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+  expect(getChildSwitcher()).toHaveTextContent(/Noah/);
 });
 
 it('returns to onboarding after the last child', async () => {

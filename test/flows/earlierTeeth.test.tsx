@@ -6,7 +6,7 @@ import { renderApp, waitForIdle } from '@test/renderApp';
 import { confirmPickerValue, openTab, pressButton, selectOption } from '../actions/controlActions';
 import { closeCelebration, openTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
-import { INCISOR, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 
 const CANINE = 'Upper left canine';
 
@@ -114,11 +114,11 @@ it('schedules no reminder for an approximate date that falls on today', async ()
 it('deselects a tooth on a second tap', async () => {
   await selectTeeth([INCISOR, CANINE, INCISOR]);
 
-  expect(screen.queryByRole('heading', { name: INCISOR })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: INCISOR })).toBeNull();
 });
 
 it('does not offer a tooth that is already recorded', async () => {
-  await renderApp({ children: seedIncisor({ lostDate: '2024-01-01' }) });
+  await renderApp({ children: [createChildWithIncisor({ lostDate: '2024-01-01' })] });
 
   await pressButton('Add earlier teeth');
 

@@ -64,7 +64,7 @@ it.each([
 it('shows no gift amount', async () => {
   await renderJournal();
 
-  expect(screen.queryByText(/7\.35/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/7\.35/)).toBeNull();
 });
 
 it('pages through the photos of all teeth in date order', async () => {

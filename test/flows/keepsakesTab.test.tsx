@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { openTab, pressButton, selectOption } from '../actions/controlActions';
 import { getPreview, renderKeepsakes } from '../actions/keepsakeActions';
-import { CHILD_WITH_THREE_TEETH, createChildWithTooth } from '../factories/seeds';
+import { CHILD_WITH_THREE_TEETH, createChildWithIncisor, INCISOR } from '../factories/seeds';
 import { renderApp, returnToForeground } from '../renderApp';
 
-const children = [createChildWithTooth()];
+const children = [createChildWithIncisor()];
 
 describe('sections', () => {
   it('opens on the share cards', async () => {
@@ -70,7 +70,7 @@ describe('certificates', () => {
     await renderKeepsakes('Certificates', { children: [CHILD_WITH_THREE_TEETH] });
 
     await pressButton('Tooth');
-    await selectOption('Lower left central incisor');
+    await selectOption(INCISOR);
 
     expect(getPreview()).toHaveTextContent(
       /Mila .* Tooth Lower left central incisor Date January 5, 2024 Age 5 years, 9 months/,

@@ -6,9 +6,8 @@ import { createTestDevice } from '@test/testDevice';
 import { pressButton, selectOption } from '../actions/controlActions';
 import { purchasePlus } from '../actions/paywallActions';
 import { openTooth, undoToothLoss } from '../actions/toothActions';
-import { MILA, NOAH } from '../factories/seeds';
+import { INCISOR, MILA, NOAH } from '../factories/seeds';
 
-const TOOTH_NAME = 'Lower left central incisor';
 const NOTICE_TITLE = 'This journal is view-only';
 
 async function switchChild(name: string) {
@@ -37,20 +36,20 @@ describe('the second child after a lapse', () => {
   });
 
   it('still shows a tooth’s story and all its photos', async () => {
-    await openTooth(TOOTH_NAME);
+    await openTooth(INCISOR);
 
     expect(screen.getByDisplayValue('In an apple')).toBeOnTheScreen();
     expect(screen.getAllByRole('button', { name: /^Photo \d/ })).toHaveLength(2);
   });
 
   it('has no control that edits a tooth', async () => {
-    await openTooth(TOOTH_NAME);
+    await openTooth(INCISOR);
 
     expect(screen.queryByRole('button', { name: /^(Save|Take photo|Choose photo)/ })).toBeNull();
   });
 
   it('can have a record deleted', async () => {
-    await undoToothLoss(TOOTH_NAME);
+    await undoToothLoss(INCISOR);
 
     expect(screen.getByText('0 lost, 20 to go')).toBeOnTheScreen();
   });
@@ -66,7 +65,7 @@ describe('the second child after a lapse', () => {
   it('becomes editable when it is chosen', async () => {
     await chooseActiveChild();
 
-    await openTooth(TOOTH_NAME);
+    await openTooth(INCISOR);
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
   });

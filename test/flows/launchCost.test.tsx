@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { launchApp } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
 
-import { seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor } from '../factories/seeds';
 
 const mockEvaluatedModules: string[] = [];
 
@@ -16,7 +16,7 @@ const CHART_TEXT = '1 lost, 19 to go';
 function createDevice() {
   return createTestDevice({
     plan: 'lifetime',
-    children: seedIncisor({ lostDate: '2024-06-01', photoCount: 3 }),
+    children: [createChildWithIncisor({ lostDate: '2024-06-01', photoCount: 3 })],
   });
 }
 

@@ -6,8 +6,8 @@ import { enterText, pressButton, pressControl, selectOption } from '../actions/c
 import { getPreview, renderKeepsakes, saveLetterText } from '../actions/keepsakeActions';
 import { closePaywall, purchasePlus } from '../actions/paywallActions';
 import { openTooth } from '../actions/toothActions';
-import { readDatabase, readFirstRecord, readKeepsakeDocs } from '../databaseQueries';
-import { CHILD_WITH_THREE_TEETH, createChildWithTooth } from '../factories/seeds';
+import { readDatabase, readKeepsakeDocs, readToothRecord } from '../databaseQueries';
+import { CHILD_WITH_THREE_TEETH, createChildWithIncisor, INCISOR } from '../factories/seeds';
 import { launchApp, renderApp } from '../renderApp';
 import type { TestDevice } from '../testDevice';
 
@@ -15,7 +15,7 @@ const BODY = 'Dear Mimi,\n\nThe cat let me in.';
 const BODY_PATTERN = /Dear Mimi, The cat let me in\. The Tooth Fairy/;
 
 async function relaunchOnLetter(device: TestDevice): Promise<void> {
-  const { tooth } = await readFirstRecord(device);
+  const { tooth } = await readToothRecord(device);
   await launchApp(device, `/letter?toothId=${tooth.id}`);
 }
 
@@ -23,7 +23,7 @@ it('counts the teeth that remained on the date of the chosen tooth', async () =>
   await renderKeepsakes('Letters', { children: [CHILD_WITH_THREE_TEETH] });
 
   await pressButton('Tooth');
-  await selectOption('Lower left central incisor');
+  await selectOption(INCISOR);
 
   expect(getPreview()).toHaveTextContent(/Dear Mila, Your very first tooth!.* the other 19 for me/);
 });
@@ -34,14 +34,14 @@ it('links a printed letter to the letter gift of its tooth', async () => {
   await pressButton('Print');
 
   const [doc] = await readKeepsakeDocs(device);
-  expect((await readFirstRecord(device)).gifts).toMatchObject([
+  expect((await readToothRecord(device)).gifts).toMatchObject([
     { type: 'letter', letterDocId: doc?.id },
   ]);
 });
 
 it('keeps a letter from the gift section linked when the tooth is then saved', async () => {
-  const device = await renderApp({ plan: 'lifetime', children: [createChildWithTooth()] });
-  await openTooth('Lower left central incisor');
+  const device = await renderApp({ plan: 'lifetime', children: [createChildWithIncisor()] });
+  await openTooth(INCISOR);
   await pressButton('For grown-ups');
   await pressControl('checkbox', 'Letter');
   await pressButton('Write a letter');
@@ -51,7 +51,7 @@ it('keeps a letter from the gift section linked when the tooth is then saved', a
   await pressButton('Save');
 
   const [doc] = await readKeepsakeDocs(device);
-  expect((await readFirstRecord(device)).gifts).toMatchObject([{ letterDocId: doc?.id }]);
+  expect((await readToothRecord(device)).gifts).toMatchObject([{ letterDocId: doc?.id }]);
 });
 
 it('explains a link to a tooth that does not exist', async () => {

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { renderApp } from '@test/renderApp';
 
 import type { ChildSeed } from '../../dev/seedChildren';
+import { getChildSwitcher } from '../actions/childActions';
 import { pressButton, selectOption } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
@@ -58,7 +59,7 @@ it('shows the sibling’s Chart after a move to that child', async () => {
   await openTooth(INCISOR);
   await pressButton('Move here');
 
-  expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+  expect(getChildSwitcher()).toHaveTextContent(/Noah/);
   expect(screen.getByRole('button', { name: `${INCISOR}, O, Lost` })).toBeOnTheScreen();
 });
 

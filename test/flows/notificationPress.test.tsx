@@ -4,6 +4,7 @@ import { launchApp, renderApp, waitForIdle } from '@test/renderApp';
 import type { DeviceOptions, TestDevice } from '@test/testDevice';
 import { createTestStore } from '@test/testStore';
 
+import { getChildSwitcher } from '../actions/childActions';
 import { enterText, pressButton } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
 import { MILA, NOAH } from '../factories/seeds';
@@ -46,7 +47,7 @@ it('makes the tooth’s child active', async () => {
 
   await pressButton('Close');
 
-  expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Noah/);
+  expect(getChildSwitcher()).toHaveTextContent(/Noah/);
 });
 
 it('leaves the gift section closed', async () => {
@@ -72,5 +73,5 @@ it('stays on the Chart when the tooth has been deleted', async () => {
   await act(async () => notifier.pressNotification('deleted-tooth'));
   await waitForIdle();
 
-  expect(screen.getByRole('button', { name: 'Switch child' })).toHaveTextContent(/Mila/);
+  expect(getChildSwitcher()).toHaveTextContent(/Mila/);
 });

@@ -4,15 +4,15 @@ import { listChildren } from '@/db/childRepository';
 import { launchApp, renderApp } from '@test/renderApp';
 import type { DeviceOptions } from '@test/testDevice';
 
-import { enterText, openTab, pickDate, pressButton, selectOption } from '../actions/controlActions';
+import { fillChildForm } from '../actions/childActions';
+import { openTab, pressButton, selectOption } from '../actions/controlActions';
 import { readDatabase } from '../databaseQueries';
 import { setTimeZone } from '../node/timeZone';
 
 async function fillFirstChildForm(options?: DeviceOptions) {
   const device = await renderApp({ ...options, children: [] });
   await pressButton('Get started');
-  await enterText('Name', '  Mila ');
-  await pickDate('Birthday', '2018-03-10');
+  await fillChildForm('  Mila ', '2018-03-10');
   return device;
 }
 

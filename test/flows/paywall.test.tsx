@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { advanceTime, launchApp, renderApp, waitForIdle } from '@test/renderApp';
 import { createTestDevice } from '@test/testDevice';
 
 import type { FakeBillingOptions } from '../../dev/billing.fake';
-import { pressButton, selectOption } from '../actions/controlActions';
+import { doublePressButton, pressButton, selectOption } from '../actions/controlActions';
 
 async function renderPaywall(options: Partial<FakeBillingOptions> = {}) {
   const device = await createTestDevice();
@@ -153,13 +153,8 @@ describe('a purchase', () => {
 
   it('is made once on a double tap', async () => {
     const { billing } = await renderPaywall();
-    const button = screen.getByRole('button', { name: 'Start free trial' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await waitForIdle();
+    await doublePressButton('Start free trial');
 
     expect(billing.getPaymentSheetCount()).toBe(1);
   });
@@ -212,7 +207,7 @@ describe('Restore', () => {
 
   it('grants a purchase that the store had not announced', async () => {
     const device = await createTestDevice();
-    jest.spyOn(device.billing, 'subscribe').mockImplementation(() => {});
+    jest.spyOn(device.billing, 'subscribe').mockImplementation();
     await launchApp(device, '/paywall');
     device.billing.setOwnedProduct('lifetime');
 

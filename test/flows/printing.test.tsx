@@ -1,13 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { RENDER_TIMEOUT_MS } from '@/documents/createPdfFile';
 
-import { pressButton, selectOption } from '../actions/controlActions';
+import { doublePressButton, pressButton, selectOption } from '../actions/controlActions';
 import { getPreview, renderKeepsakes } from '../actions/keepsakeActions';
 import { purchasePlus } from '../actions/paywallActions';
 import { readKeepsakeDocs } from '../databaseQueries';
-import { createChildWithTooth } from '../factories/seeds';
-import { advanceTime, waitForIdle } from '../renderApp';
+import { createChildWithIncisor } from '../factories/seeds';
+import { advanceTime } from '../renderApp';
 
 const SECTIONS = ['Letters', 'Certificates', 'Book'] as const;
 
@@ -54,7 +54,7 @@ describe('the PDF', () => {
   });
 
   it('has a valid file name for a child named A/B "Jr."', async () => {
-    const children = [{ ...createChildWithTooth(), name: 'A/B "Jr."' }];
+    const children = [{ ...createChildWithIncisor(), name: 'A/B "Jr."' }];
     const { sharing } = await renderKeepsakes('Letters', { children });
 
     await pressButton('Save PDF');
@@ -90,13 +90,8 @@ describe('the PDF', () => {
 describe('a print job', () => {
   it('runs once for a double tap', async () => {
     const { printer } = await renderKeepsakes('Letters');
-    const button = screen.getByRole('button', { name: 'Print' });
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
-    await waitForIdle();
+    await doublePressButton('Print');
 
     expect(printer.getPrintedUris()).toHaveLength(1);
   });

@@ -23,7 +23,7 @@ it('makes no offer before the reminder time', async () => {
   await openGiftSectionAt('2024-06-15T15:00');
 
   expect(screen.getByText(/Reminder today at 8:00/)).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { name: 'In an hour' })).not.toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'In an hour' })).toBeNull();
 });
 
 describe('for a loss recorded at 21:30', () => {
@@ -90,6 +90,6 @@ describe('when notifications are denied', () => {
     notifier.setPermission('granted');
     await returnToForeground();
 
-    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 });

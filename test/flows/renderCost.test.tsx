@@ -5,7 +5,7 @@ import { advanceTime, renderApp, waitForIdle } from '@test/renderApp';
 
 import { enterText, openTab, pressButton, selectOption } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
-import { INCISOR, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 
 /** Every visible part of a screen has a `Text`, so its renders show which parts were rendered. */
 const mockRenderedTexts: unknown[] = [];
@@ -52,7 +52,7 @@ it('renders nothing while the Celebration plays', async () => {
 });
 
 it('stops the wiggle when the Chart is off screen', async () => {
-  await renderApp({ children: seedIncisor({ looseDate: '2024-06-01' }) });
+  await renderApp({ children: [createChildWithIncisor({ looseDate: '2024-06-01' })] });
   const cancelAnimation = jest.spyOn(reanimated, 'cancelAnimation');
 
   await openTab('Settings');
@@ -64,7 +64,7 @@ it('starts no wiggle under Reduce Motion', async () => {
   jest.mocked(reanimated.useReducedMotion).mockReturnValue(true);
   const withRepeat = jest.spyOn(reanimated, 'withRepeat');
 
-  await renderApp({ children: seedIncisor({ looseDate: '2024-06-01' }) });
+  await renderApp({ children: [createChildWithIncisor({ looseDate: '2024-06-01' })] });
 
   expect(withRepeat).not.toHaveBeenCalled();
 });

@@ -4,8 +4,8 @@ import type { ToothSeed } from '../../dev/seedChildren';
 import { pressButton, selectOption } from '../actions/controlActions';
 import { renderKeepsakes } from '../actions/keepsakeActions';
 import { openTooth } from '../actions/toothActions';
-import { readFirstRecord } from '../databaseQueries';
-import { createChildWithTooth } from '../factories/seeds';
+import { readToothRecord } from '../databaseQueries';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 import { renderApp } from '../renderApp';
 
 const CARD_TEXT = [
@@ -16,7 +16,10 @@ const CARD_TEXT = [
 ].join('');
 
 const renderCards = (toothSeed?: ToothSeed) =>
-  renderKeepsakes('Cards', { plan: 'none', children: [createChildWithTooth(toothSeed)] });
+  renderKeepsakes('Cards', {
+    plan: 'none',
+    children: [createChildWithIncisor({ lostDate: '2024-06-15', ...toothSeed })],
+  });
 const getPhoto = () => screen.getByTestId('card-photo');
 const getShareButton = () => screen.getByRole('button', { name: 'Share card' });
 
@@ -71,7 +74,7 @@ it('can be shared without a photo whose file is missing', async () => {
 
 it('switches to the next photo of the tooth', async () => {
   const device = await renderCards({ photoCount: 2 });
-  const { photos } = await readFirstRecord(device);
+  const { photos } = await readToothRecord(device);
 
   await pressButton('Use the next photo');
 
@@ -90,8 +93,8 @@ it('reports a failed capture', async () => {
 });
 
 it('is one tap away from the detail of a lost tooth', async () => {
-  await renderApp({ children: [createChildWithTooth()] });
-  await openTooth('Lower left central incisor');
+  await renderApp({ children: [createChildWithIncisor()] });
+  await openTooth(INCISOR);
 
   await pressButton('Share a card');
 

@@ -5,7 +5,7 @@ import { renderApp, returnToForeground } from '@test/renderApp';
 import { pickDate, pressButton, pressControl, selectOption } from '../actions/controlActions';
 import { openTooth, recordLostTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
-import { INCISOR, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 
 it('records the local date at 18:00 in Los Angeles', async () => {
   const device = await renderApp({ timeZone: 'America/Los_Angeles', now: '2024-06-16T01:00Z' });
@@ -60,7 +60,9 @@ it('records no looseDate when Wiggly is only tapped on the way to Lost', async (
 });
 
 it('keeps the looseDate when a loose tooth is lost', async () => {
-  const device = await renderApp({ children: seedIncisor({ looseDate: '2024-06-01' }) });
+  const device = await renderApp({
+    children: [createChildWithIncisor({ looseDate: '2024-06-01' })],
+  });
 
   await recordLostTooth(INCISOR);
 
@@ -71,7 +73,7 @@ it('keeps the looseDate when a loose tooth is lost', async () => {
 });
 
 it('names the conflicting date when a loss precedes the wiggle', async () => {
-  await renderApp({ children: seedIncisor({ looseDate: '2024-06-10' }) });
+  await renderApp({ children: [createChildWithIncisor({ looseDate: '2024-06-10' })] });
   await openTooth(INCISOR);
   await selectOption('Lost');
 
@@ -91,7 +93,9 @@ it('offers Adult only after a saved loss', async () => {
 });
 
 it('saves an adult tooth that showed before the loss', async () => {
-  const device = await renderApp({ children: seedIncisor({ lostDate: '2024-06-01' }) });
+  const device = await renderApp({
+    children: [createChildWithIncisor({ lostDate: '2024-06-01' })],
+  });
   await openTooth(INCISOR);
 
   await selectOption('Adult');
@@ -105,7 +109,7 @@ it('saves an adult tooth that showed before the loss', async () => {
 });
 
 it('changes a saved date to an approximate one', async () => {
-  await renderApp({ children: seedIncisor({ lostDate: '2024-06-01' }) });
+  await renderApp({ children: [createChildWithIncisor({ lostDate: '2024-06-01' })] });
   await openTooth(INCISOR);
 
   await pressControl('checkbox', 'I only remember the month');

@@ -7,7 +7,7 @@ import type { ToothSeed } from '../../dev/seedChildren';
 import { enterText, pressButton, pressControl, selectOption } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
-import { INCISOR, MILA, NOAH, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR, MILA, NOAH } from '../factories/seeds';
 
 function createLossWithEuros(lostDate: string, amountMinor: number): ToothSeed {
   return { lostDate, gifts: [{ type: 'money', amountMinor, currency: 'EUR' }] };
@@ -22,11 +22,11 @@ async function openGiftSection(options?: DeviceOptions) {
 }
 
 it('hides the gifts until the section is opened', async () => {
-  await renderApp({ children: seedIncisor(createLossWithEuros('2024-06-01', 450)) });
+  await renderApp({ children: [createChildWithIncisor(createLossWithEuros('2024-06-01', 450))] });
 
   await openTooth(INCISOR);
 
-  expect(screen.queryByText(/4\.50|Money/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/4\.50|Money/)).toBeNull();
 });
 
 it('saves money, a present and a letter together', async () => {
@@ -51,7 +51,7 @@ it.each(['4,6', '4.6'])(
   async (amountText) => {
     const device = await openGiftSection({
       deviceLocale: { regionCode: 'DE', currencyCode: 'EUR' },
-      children: seedIncisor(createLossWithEuros('2024-06-01', 450)),
+      children: [createChildWithIncisor(createLossWithEuros('2024-06-01', 450))],
     });
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4,50');
 

@@ -9,7 +9,7 @@ import { createTestServices } from '@test/testDevice';
 import { enterText, pressButton, selectOption } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
-import { INCISOR, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 import { createImageFile } from '../fakes/images.fake';
 import { listFiles } from '../node/nodeFiles';
 import { createTemporaryDirectory } from '../node/temporaryDirectory';
@@ -17,7 +17,7 @@ import { createTemporaryDirectory } from '../node/temporaryDirectory';
 async function openToothWithPhotos(photoCount: number) {
   const device = await renderApp({
     plan: 'lifetime',
-    children: seedIncisor({ lostDate: '2024-06-01', photoCount }),
+    children: [createChildWithIncisor({ lostDate: '2024-06-01', photoCount })],
   });
   await openTooth(INCISOR);
   return { ...device, listPhotoFiles: () => listFiles(`${device.files.documentDirectory}photos/`) };

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 
-import { launchApp, pressBackButton, renderApp, waitForIdle } from '@test/renderApp';
+import { launchApp, pressBackButton, renderApp } from '@test/renderApp';
 
-import { enterText, pressButton, selectOption } from '../actions/controlActions';
+import { doublePressButton, enterText, pressButton, selectOption } from '../actions/controlActions';
 import { closeCelebration, openTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
 import { INCISOR } from '../factories/seeds';
@@ -47,13 +47,8 @@ it('saves once on a double tap', async () => {
   const sqlite = new Sqlite(device.databasePath).exec(
     'CREATE TABLE updates (id); CREATE TRIGGER log AFTER UPDATE ON teeth BEGIN INSERT INTO updates VALUES (new.id); END',
   );
-  const saveButton = screen.getByRole('button', { name: 'Save and celebrate' });
 
-  await act(async () => {
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-  });
-  await waitForIdle();
+  await doublePressButton('Save and celebrate');
 
   expect(sqlite.prepare('SELECT id FROM updates').all()).toHaveLength(1);
 });

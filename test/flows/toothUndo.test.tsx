@@ -6,7 +6,7 @@ import type { ToothSeed } from '../../dev/seedChildren';
 import { enterText, pressButton } from '../actions/controlActions';
 import { openTooth, undoToothLoss } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
-import { INCISOR, seedIncisor } from '../factories/seeds';
+import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 import { listFiles } from '../node/nodeFiles';
 
 const FULL_RECORD: ToothSeed = {
@@ -17,7 +17,7 @@ const FULL_RECORD: ToothSeed = {
 };
 
 it('lists what undoing a loss will delete', async () => {
-  await renderApp({ children: seedIncisor(FULL_RECORD) });
+  await renderApp({ children: [createChildWithIncisor(FULL_RECORD)] });
   await openTooth(INCISOR);
 
   await pressButton('Delete this record');
@@ -28,7 +28,7 @@ it('lists what undoing a loss will delete', async () => {
 });
 
 it('deletes the story, photos and gifts with the loss', async () => {
-  const device = await renderApp({ children: seedIncisor(FULL_RECORD) });
+  const device = await renderApp({ children: [createChildWithIncisor(FULL_RECORD)] });
 
   await undoToothLoss(INCISOR);
 
@@ -40,7 +40,7 @@ it('deletes the story, photos and gifts with the loss', async () => {
 });
 
 it('deletes the photo files with the loss', async () => {
-  const { files } = await renderApp({ children: seedIncisor(FULL_RECORD) });
+  const { files } = await renderApp({ children: [createChildWithIncisor(FULL_RECORD)] });
 
   await undoToothLoss(INCISOR);
 
@@ -48,7 +48,9 @@ it('deletes the photo files with the loss', async () => {
 });
 
 it('shows a tooth that had been loose as loose again', async () => {
-  await renderApp({ children: seedIncisor({ ...FULL_RECORD, looseDate: '2024-05-20' }) });
+  await renderApp({
+    children: [createChildWithIncisor({ ...FULL_RECORD, looseDate: '2024-05-20' })],
+  });
 
   await undoToothLoss(INCISOR);
 
@@ -56,7 +58,9 @@ it('shows a tooth that had been loose as loose again', async () => {
 });
 
 it('undoes a loose tooth', async () => {
-  const device = await renderApp({ children: seedIncisor({ looseDate: '2024-05-20' }) });
+  const device = await renderApp({
+    children: [createChildWithIncisor({ looseDate: '2024-05-20' })],
+  });
   await openTooth(INCISOR);
 
   await pressButton('Not wiggly after all');
@@ -67,7 +71,7 @@ it('undoes a loose tooth', async () => {
 
 it('undoes an adult tooth without losing an unsaved story', async () => {
   const device = await renderApp({
-    children: seedIncisor({ ...FULL_RECORD, adultEruptedDate: '2024-06-10' }),
+    children: [createChildWithIncisor({ ...FULL_RECORD, adultEruptedDate: '2024-06-10' })],
   });
   await openTooth(INCISOR);
   await enterText('How it came out', 'A pear');
