@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { ExportSuggestion } from '@/components/backup/ExportSuggestion';
 import { ChildSwitcher } from '@/components/children/ChildSwitcher';
 import { EmptyState } from '@/components/EmptyState';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
@@ -19,6 +18,7 @@ import { useActiveChild, useCanEditChild } from '@/store/hooks';
 import { useGetLostToothRecordsQuery } from '@/store/teethApi';
 import { SPACING } from '@/theme/metrics';
 
+import { ExportSuggestion } from './ExportSuggestion';
 import { groupByAge } from './groupByAge';
 import { JournalEntry } from './JournalEntry';
 import { ToothCaption } from './ToothCaption';

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { BackupSection } from '@/components/backup/BackupSection';
 import { Mascot } from '@/components/Mascot';
-import { PlanSection } from '@/components/plus/PlanSection';
-import { usePlanName } from '@/components/plus/usePlanName';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { ListRow, ListSection } from '@/components/ui/List';
 import { TabScreen } from '@/components/ui/TabScreen';
-import { WidgetSection } from '@/components/WidgetSection';
 
+import { BackupSection } from './BackupSection';
 import { DisplaySection } from './DisplaySection';
+import { PlanSection } from './plan/PlanSection';
+import { usePlanName } from './plan/usePlanName';
 import { ReminderSection } from './ReminderSection';
+import { WidgetSection } from './widgets/WidgetSection';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

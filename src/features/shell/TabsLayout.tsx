@@ -1,10 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { useNotificationNavigation } from '@/components/useNotificationNavigation';
-import { useTimeZoneReload } from '@/components/useTimeZoneReload';
-
 import { TabBar, TABS } from './TabBar';
 import { useDraftRecovery } from './useDraftRecovery';
+import { useNotificationNavigation } from './useNotificationNavigation';
+import { useTimeZoneReload } from './useTimeZoneReload';
 
 export function TabsLayout() {
   useNotificationNavigation();

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAsyncAction } from '@/components/useAsyncAction';
 import { useServices } from '@/services/services';
-
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { useAsyncAction } from '../useAsyncAction';
 
 /** Asks the Android launcher to add the widget. */
 export function PinWidgetButton() {

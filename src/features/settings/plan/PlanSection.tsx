@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
+import { useActiveProductType } from '@/components/plus/useActiveProductType';
+import { useManagePurchase } from '@/components/plus/useManagePurchase';
+import { usePaywall } from '@/components/plus/usePaywall';
+import { YearlyRenewalNotice } from '@/components/plus/YearlyRenewalNotice';
+import { ListRow, ListSection } from '@/components/ui/List';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 
-import { ListRow, ListSection } from '../ui/List';
 import { RestoreRow } from './RestoreRow';
-import { useActiveProductType } from './useActiveProductType';
-import { useManagePurchase } from './useManagePurchase';
-import { usePaywall } from './usePaywall';
 import { usePlanName } from './usePlanName';
-import { YearlyRenewalNotice } from './YearlyRenewalNotice';
 
 export function PlanSection() {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ui/List';
+import { showToast } from '@/components/ui/Toast';
+import { useAsyncAction } from '@/components/useAsyncAction';
 import { useRestorePurchasesMutation } from '@/store/billingApi';
-
-import { ListRow } from '../ui/List';
-import { showToast } from '../ui/Toast';
-import { useAsyncAction } from '../useAsyncAction';
 
 export function RestoreRow() {
   const { t } = useTranslation();

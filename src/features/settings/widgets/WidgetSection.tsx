@@ -2,17 +2,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { usePaywall } from '@/components/plus/usePaywall';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow, ListSection } from '@/components/ui/List';
+import { Sheet } from '@/components/ui/Sheet';
 import { useActiveChild, useAppSelector } from '@/store/hooks';
 import { selectIsPlus } from '@/store/selectors';
 
-import { usePaywall } from './plus/usePaywall';
-import { Button } from './ui/Button';
-import type { IconName } from './ui/Icon';
-import { ListRow, ListSection } from './ui/List';
-import { Sheet } from './ui/Sheet';
-import { PinWidgetButton } from './widgets/PinWidgetButton';
-import { type WidgetLocation, WidgetPreview } from './widgets/WidgetPreview';
-import { WidgetSteps } from './widgets/WidgetSteps';
+import { PinWidgetButton } from './PinWidgetButton';
+import { type WidgetLocation, WidgetPreview } from './WidgetPreview';
+import { WidgetSteps } from './WidgetSteps';
 
 /** The Settings group that explains how to add a widget. Android has no Lock Screen widget. */
 export function WidgetSection() {

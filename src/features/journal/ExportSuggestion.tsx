@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/ui/Notice';
+import { TextButton } from '@/components/ui/TextButton';
+import { useChangeSettings } from '@/components/useChangeSettings';
 import { useAppSelector } from '@/store/hooks';
-
-import { Notice } from '../ui/Notice';
-import { TextButton } from '../ui/TextButton';
-import { useChangeSettings } from '../useChangeSettings';
 
 const MIN_UNEXPORTED_LOSS_COUNT = 3;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useActiveProductType } from './useActiveProductType';
+import { useActiveProductType } from '@/components/plus/useActiveProductType';
 
 export function usePlanName(): string {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
+import { ListRow, ListSection } from '@/components/ui/List';
 import { getDateParts, toCalendarDate } from '@/domain/calendarDate';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-
-import { ListRow, ListSection } from '../ui/List';
 
 function useLastExportText(): string {
   const { t, formatter } = useLocalization();

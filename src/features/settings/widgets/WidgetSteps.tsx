@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/theme/metrics';
 
-import { Badge } from '../ui/Badge';
-import { Text } from '../ui/Text';
 import type { WidgetLocation } from './WidgetPreview';
 
 const STEP_KEYS = ['first', 'second', 'third'] as const;

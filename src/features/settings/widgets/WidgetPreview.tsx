@@ -1,16 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
+import { Mascot } from '@/components/Mascot';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { NightSky } from '@/components/ui/NightSky';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
 import type { Child } from '@/domain/child';
 import { useLocalization } from '@/i18n/LocalizationProvider';
 import { useGetLostToothRecordsQuery, useGetTeethQuery } from '@/store/teethApi';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { buildJournalContent } from '@/widgets/buildWidgetState';
-
-import { Mascot } from '../Mascot';
-import { PhotoImage } from '../photos/PhotoImage';
-import { NightSky } from '../ui/NightSky';
-import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
 
 const PICTURE_SIZE = 132;
 const CLOCK_TIME = '20:00';
