@@ -1,9 +1,9 @@
 import { captureRef } from 'react-native-view-shot';
 
+import { CSS_PIXELS_PER_POINT } from '@/domain/paper';
 import type { Files } from '@/services/files';
 import type { Printer } from '@/services/printer';
 
-const CSS_PIXELS_PER_POINT = 96 / 72;
 const RASTER_SCALE = 2;
 
 /** Draws one child of `<body>` through an SVG image, and returns it as a JPEG data URL. */

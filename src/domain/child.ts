@@ -26,6 +26,14 @@ export interface Child {
 
 export type ChildProfile = Pick<Child, 'name' | 'birthDate' | 'colour'>;
 
+/** Falls back to the first child when none has `activeChildId`. */
+export function findActiveChild(
+  children: readonly Child[],
+  activeChildId: string | null,
+): Child | undefined {
+  return children.find((child) => child.id === activeChildId) ?? children[0];
+}
+
 export function normalizeName(name: string): string {
   return name.normalize('NFC').replace(/\s+/g, ' ').trim();
 }

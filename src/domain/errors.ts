@@ -54,6 +54,11 @@ export function isErrorDetails(value: unknown): value is ErrorDetails {
   return typeof value === 'object' && value !== null && 'code' in value && !('message' in value);
 }
 
+/** Returns the `code` with which a native module rejected, or an empty string if it has none. */
+export function getNativeErrorCode(error: unknown): string {
+  return error instanceof Error && 'code' in error ? String(error.code) : '';
+}
+
 /** Drizzle wraps SQLite's error in one whose message quotes the parameters, so only the root cause is read. */
 function getRootCause(error: unknown): unknown {
   return error instanceof Error && error.cause ? getRootCause(error.cause) : error;

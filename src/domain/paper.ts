@@ -5,6 +5,8 @@ export interface Size {
   height: number;
 }
 
+export const CSS_PIXELS_PER_POINT = 96 / 72;
+
 /** In points. */
 export const PAGE_SIZES: Record<PaperSize, Size> = {
   a4: { width: 595, height: 842 },

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import type { Child } from '@/domain/child';
+import { type Child, findActiveChild } from '@/domain/child';
 import { canEditChild } from '@/domain/tierLimits';
 
 import { childrenApi } from './childrenApi';
@@ -22,7 +22,7 @@ export function useChildren(): Child[] {
 export function useActiveChild(): Child | undefined {
   const children = useChildren();
   const activeChildId = useAppSelector((state) => state.settings.activeChildId);
-  return children.find((child) => child.id === activeChildId) ?? children[0];
+  return findActiveChild(children, activeChildId);
 }
 
 export function useCanEditChild(childId: string): boolean {

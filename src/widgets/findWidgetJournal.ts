@@ -2,6 +2,7 @@ import { listChildren } from '@/db/childRepository';
 import type { Session } from '@/db/database';
 import { listPhotos } from '@/db/toothRecordRepository';
 import { listTeeth } from '@/db/toothRepository';
+import { findActiveChild } from '@/domain/child';
 import { listLostTeeth } from '@/domain/tooth';
 
 import type { WidgetJournal } from './buildWidgetState';
@@ -11,8 +12,7 @@ export async function findWidgetJournal(
   session: Session,
   activeChildId: string | null,
 ): Promise<WidgetJournal | null> {
-  const children = await listChildren(session);
-  const child = children.find(({ id }) => id === activeChildId) ?? children[0];
+  const child = findActiveChild(await listChildren(session), activeChildId);
   if (!child) return null;
   const teeth = await listTeeth(session, child.id);
   const lastLostTooth = listLostTeeth(teeth).at(-1);

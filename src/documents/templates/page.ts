@@ -1,11 +1,9 @@
 import { createSvg } from '@/artwork/svg';
-import { PAGE_SIZES, type Size } from '@/domain/paper';
+import { CSS_PIXELS_PER_POINT, PAGE_SIZES, type Size } from '@/domain/paper';
 import type { PaperSize } from '@/domain/settings';
 import { COLORS } from '@/theme/colors';
 
 import { css, embedSvg, type Html, html } from './html';
-
-const CSS_PIXELS_PER_POINT = 96 / 72;
 
 export const INK = {
   text: '#33244D',

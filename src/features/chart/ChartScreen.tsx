@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-
+import { EarlierTeethButton } from '@/components/EarlierTeethButton';
 import { ReadOnlyNotice } from '@/components/plus/ReadOnlyNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { ReminderPermissionNotice } from '@/components/ReminderPermissionNotice';
-import { Button } from '@/components/ui/Button';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { getChartHint } from '@/domain/chartHint';
 import type { Child } from '@/domain/child';
@@ -36,7 +33,6 @@ function ChildChart({ child }: { child: Child }) {
 }
 
 function ChartContent({ child, teeth }: { child: Child; teeth: Tooth[] }) {
-  const { t } = useTranslation();
   const canEdit = useCanEditChild(child.id);
   const hint = getChartHint(teeth, useAppSelector(selectToday));
   // The empty hint is itself the link to earlier teeth.
@@ -48,14 +44,7 @@ function ChartContent({ child, teeth }: { child: Child; teeth: Tooth[] }) {
       {hint.type === 'toothNight' && <ReminderPermissionNotice tooth={hint.tooth} />}
       <ChartCard child={child} teeth={teeth} />
       <HintCard hint={hint} />
-      {showsEarlierTeethButton && (
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('earlierTeeth.title')}
-          onPress={() => router.navigate('/earlier-teeth')}
-        />
-      )}
+      {showsEarlierTeethButton && <EarlierTeethButton />}
     </>
   );
 }

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { ChildSwitcher } from '@/components/children/ChildSwitcher';
+import { EarlierTeethButton } from '@/components/EarlierTeethButton';
 import { EmptyState } from '@/components/EmptyState';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { ReadOnlyNotice } from '@/components/plus/ReadOnlyNotice';
 import { QueryStatus } from '@/components/QueryBoundary';
-import { Button } from '@/components/ui/Button';
 import { HeaderCard } from '@/components/ui/HeaderCard';
 import { TabScreen, useTabContentStyle } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
@@ -58,14 +57,7 @@ function ChildJournal({ child }: { child: Child }) {
   );
 
   const earlierTeethButton =
-    canEdit && records.length < TOOTH_COUNT ? (
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('earlierTeeth.title')}
-        onPress={() => router.navigate('/earlier-teeth')}
-      />
-    ) : null;
+    canEdit && records.length < TOOTH_COUNT ? <EarlierTeethButton /> : null;
 
   if (records.length === 0) {
     return (

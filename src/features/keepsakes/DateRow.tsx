@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { DayPickerSheet } from '@/components/dates/DayPickerSheet';
-import { ListRow } from '@/components/ui/List';
+import { SheetRow } from '@/components/ui/SheetRow';
 import type { CalendarDate, DateRange } from '@/domain/calendarDate';
 import { useFormatter } from '@/i18n/LocalizationProvider';
 
@@ -14,24 +12,18 @@ interface DateRowProps {
 
 export function DateRow({ label, value, range, onChange }: DateRowProps) {
   const { formatDate } = useFormatter();
-  const [isOpen, setIsOpen] = useState(false);
+
   return (
-    <>
-      <ListRow
-        icon="calendar-outline"
-        label={label}
-        value={formatDate(value)}
-        onPress={() => setIsOpen(true)}
-      />
-      <DayPickerSheet
-        prefersWheels
-        title={label}
-        isOpen={isOpen}
-        initialDate={value}
-        range={range}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <SheetRow icon="calendar-outline" label={label} value={formatDate(value)}>
+      {(sheetProps) => (
+        <DayPickerSheet
+          {...sheetProps}
+          prefersWheels
+          initialDate={value}
+          range={range}
+          onChange={onChange}
+        />
+      )}
+    </SheetRow>
   );
 }

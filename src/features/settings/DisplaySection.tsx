@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LanguageSheet } from '@/components/LanguageSheet';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/List';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { useChangeSettings } from '@/components/useChangeSettings';
 import { LANGUAGE_NAMES } from '@/domain/language';
 import { getToothNumber, NUMBERINGS } from '@/domain/numbering';
@@ -12,7 +13,6 @@ import { useAppSelector } from '@/store/hooks';
 import { selectNumbering } from '@/store/selectors';
 
 import { OptionRow } from './OptionRow';
-import { SheetRow } from './SheetRow';
 
 const APPEARANCE_ICONS: Record<Appearance, IconName> = {
   automatic: 'phone-portrait-outline',

@@ -2,8 +2,7 @@ import type { ComponentProps, PropsWithChildren } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import { type OptionList, OptionSheet } from '@/components/ui/OptionSheet';
-
-import { SheetRow } from './SheetRow';
+import { SheetRow } from '@/components/ui/SheetRow';
 
 type OptionRowProps<Value extends string> = ComponentProps<typeof OptionList<Value>> &
   PropsWithChildren<{ icon: IconName; label: string }>;

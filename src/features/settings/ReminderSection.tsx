@@ -4,6 +4,7 @@ import { DatePickerSheet } from '@/components/dates/DatePickerSheet';
 import { Mascot } from '@/components/Mascot';
 import { PermissionNotice } from '@/components/PermissionNotice';
 import { ListSection, SwitchRow } from '@/components/ui/List';
+import { SheetRow } from '@/components/ui/SheetRow';
 import { Text } from '@/components/ui/Text';
 import { useChangeSettings } from '@/components/useChangeSettings';
 import { toLocalInstant, toTimeOfDay } from '@/domain/calendarDate';
@@ -13,7 +14,6 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday, selectToothCharacter } from '@/store/selectors';
 
 import { OptionRow } from './OptionRow';
-import { SheetRow } from './SheetRow';
 
 export function ReminderSection() {
   const { t } = useTranslation();

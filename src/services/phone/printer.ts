@@ -1,5 +1,7 @@
 import { PixelRatio, Platform } from 'react-native';
 
+import { getNativeErrorCode } from '@/domain/errors';
+
 import type { Printer } from '../printer';
 
 /** The code with which iOS rejects when its print dialog is cancelled. */
@@ -40,9 +42,7 @@ export const phonePrinter: Printer = {
       await printAsync({ uri });
       return 'completed';
     } catch (error) {
-      if (error instanceof Error && 'code' in error && error.code === CANCELLED_ERROR_CODE) {
-        return 'cancelled';
-      }
+      if (getNativeErrorCode(error) === CANCELLED_ERROR_CODE) return 'cancelled';
       throw error;
     }
   },

@@ -1,3 +1,5 @@
+import { getNativeErrorCode } from '@/domain/errors';
+
 import { BillingError } from '../billing';
 
 type FailureReason = 'cancelled' | 'alreadyOwned' | 'offline' | 'declined';
@@ -14,8 +16,7 @@ const FAILURE_REASONS: Record<string, FailureReason> = {
 
 /** Classifies a rejection of `StoreClient` by its `code`. */
 export function getFailureReason(error: unknown): FailureReason {
-  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
-  return FAILURE_REASONS[code] ?? 'declined';
+  return FAILURE_REASONS[getNativeErrorCode(error)] ?? 'declined';
 }
 
 export function throwBillingError(error: unknown): never {

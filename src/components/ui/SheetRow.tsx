@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/List';
+import type { IconName } from './Icon';
+import { ListRow } from './List';
 
 interface SheetRowProps {
   icon: IconName;
