@@ -10,7 +10,7 @@ import { selectToday } from '@/store/selectors';
 import { Avatar } from '../Avatar';
 import { DateField } from '../dates/DateField';
 import { Mascot } from '../Mascot';
-import { GradientCard } from '../ui/HeaderCard';
+import { GradientCard } from '../ui/GradientCard';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { ColourField } from './ColourField';

@@ -9,7 +9,7 @@ import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 import { Avatar } from '../Avatar';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { OptionList } from '../ui/OptionSheet';
+import { OptionList } from '../ui/OptionList';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

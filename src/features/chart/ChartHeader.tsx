@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { ChildSwitcher } from '@/components/children/ChildSwitcher';
 import { useAgeToday } from '@/components/children/useAgeToday';
-import { GradientCard } from '@/components/ui/HeaderCard';
+import { GradientCard } from '@/components/ui/GradientCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import type { Child } from '@/domain/child';

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MouthDiagram } from '@/components/mouth/MouthDiagram';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,12 +10,13 @@ import { Text } from '@/components/ui/Text';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import type { Child } from '@/domain/child';
-import { applyEarlierLoss, type EarlierLoss } from '@/domain/earlierLoss';
-import { isToothLost, type Tooth } from '@/domain/tooth';
+import type { EarlierLoss } from '@/domain/earlierLoss';
+import type { Tooth } from '@/domain/tooth';
 import { useAddEarlierTeethMutation } from '@/store/teethApi';
 import { playHaptic } from '@/theme/haptics';
 
 import { EarlierLossCard } from './EarlierLossCard';
+import { TeethSelector } from './TeethSelector';
 
 /** The first step selects the teeth, and the second gives each a date. */
 export function EarlierTeethForm({ child, teeth }: { child: Child; teeth: Tooth[] }) {
@@ -113,44 +113,5 @@ export function EarlierTeethForm({ child, teeth }: { child: Child; teeth: Tooth[
       )}
       <UnsavedChangesGuard hasChanges={losses.length > 0} canLeaveRef={canLeaveRef} />
     </>
-  );
-}
-
-interface TeethSelectorProps {
-  teeth: Tooth[];
-  losses: EarlierLoss[];
-  onChange: (losses: EarlierLoss[]) => void;
-}
-
-function TeethSelector({ teeth, losses, onChange }: TeethSelectorProps) {
-  const { t } = useTranslation();
-  const savedLossIds = teeth.filter(isToothLost).map((tooth) => tooth.id);
-  const previewTeeth = teeth.map((tooth) => {
-    const loss = losses.find(({ toothId }) => toothId === tooth.id);
-    return loss ? { ...tooth, ...applyEarlierLoss(tooth, loss) } : tooth;
-  });
-
-  function toggleTooth({ id: toothId }: Tooth) {
-    const otherLosses = losses.filter((loss) => loss.toothId !== toothId);
-    const newLoss = {
-      toothId,
-      lostDate: null,
-      isLostDateApproximate: false,
-      isAdultErupted: false,
-    };
-    onChange(otherLosses.length < losses.length ? otherLosses : [...losses, newLoss]);
-  }
-
-  return (
-    <MouthDiagram
-      teeth={previewTeeth}
-      selectedToothIds={losses.map((loss) => loss.toothId)}
-      isToothDisabled={(tooth) => savedLossIds.includes(tooth.id)}
-      onToothPress={toggleTooth}
-    >
-      <Text variant="heading" color="accent" align="center" maxFontSizeMultiplier={1.2}>
-        {t('earlierTeeth.selectedCount', { count: losses.length })}
-      </Text>
-    </MouthDiagram>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Mascot } from '@/components/Mascot';
-import { GradientCard } from '@/components/ui/HeaderCard';
+import { GradientCard } from '@/components/ui/GradientCard';
 import { ListRow, ListSection } from '@/components/ui/List';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Text } from '@/components/ui/Text';

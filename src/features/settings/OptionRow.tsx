@@ -1,11 +1,14 @@
-import type { ComponentProps, PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
-import { type OptionList, OptionSheet } from '@/components/ui/OptionSheet';
+import type { OptionListProps } from '@/components/ui/OptionList';
+import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SheetRow } from '@/components/ui/SheetRow';
 
-type OptionRowProps<Value extends string> = ComponentProps<typeof OptionList<Value>> &
-  PropsWithChildren<{ icon: IconName; label: string }>;
+interface OptionRowProps<Value> extends OptionListProps<Value>, PropsWithChildren {
+  icon: IconName;
+  label: string;
+}
 
 /** Shows the selected option and opens a sheet of all options, with `children` below them. */
 export function OptionRow<Value extends string>({ icon, label, ...props }: OptionRowProps<Value>) {

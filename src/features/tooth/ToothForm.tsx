@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type RefObject, useRef } from 'react';
+import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { markPosition } from '@/artwork/mouth';
@@ -9,7 +9,6 @@ import { MouthDrawing } from '@/components/mouth/MouthDrawing';
 import { ReadOnlyNotice } from '@/components/plus/ReadOnlyNotice';
 import { ReminderPermissionNotice } from '@/components/ReminderPermissionNotice';
 import { ModalScreen } from '@/components/ui/ModalScreen';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import type { Child } from '@/domain/child';
 import { isLostState } from '@/domain/tooth';
 import type { ToothRecord } from '@/domain/toothRecord';
@@ -29,15 +28,11 @@ import { RecordActions } from './RecordActions';
 import { SaveButton } from './SaveButton';
 import { StatePicker } from './StatePicker';
 import { StoryField } from './StoryField';
-import { SuccessorCard, ToothSummary } from './ToothFacts';
-import {
-  areValuesEqual,
-  toFormValues,
-  toGifts,
-  toothFormSchema,
-  type ToothFormValues,
-} from './toothFormValues';
-import { type ToothFormState, useToothForm } from './useToothForm';
+import { SuccessorCard } from './SuccessorCard';
+import { ToothChangesGuard } from './ToothChangesGuard';
+import { toFormValues, toGifts, toothFormSchema, type ToothFormValues } from './toothFormValues';
+import { ToothSummary } from './ToothSummary';
+import { useToothForm } from './useToothForm';
 
 interface ToothFormProps {
   record: ToothRecord;
@@ -133,20 +128,5 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
       />
       <ToothChangesGuard form={form} savedValues={savedValues} canLeaveRef={canLeaveRef} />
     </ModalScreen>
-  );
-}
-
-interface ToothChangesGuardProps {
-  form: ToothFormState;
-  savedValues: ToothFormValues;
-  canLeaveRef: RefObject<boolean>;
-}
-
-/** Compares with the saved record rather than the form's defaults: deleting a photo or writing a letter changes it. */
-function ToothChangesGuard({ form, savedValues, canLeaveRef }: ToothChangesGuardProps) {
-  const hasChanges = (values: ToothFormValues) => !areValuesEqual(values, savedValues);
-  useWatch({ control: form.control, compute: hasChanges });
-  return (
-    <UnsavedChangesGuard hasChanges={hasChanges(form.getValues())} canLeaveRef={canLeaveRef} />
   );
 }

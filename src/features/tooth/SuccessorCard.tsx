@@ -6,25 +6,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
-import { getSuccessorNumber, getToothNumber } from '@/domain/numbering';
+import { getSuccessorNumber } from '@/domain/numbering';
 import type { ToothPosition } from '@/domain/toothPositions';
 import { TYPICAL_AGES } from '@/domain/typicalAges';
 import { useAppSelector } from '@/store/hooks';
 import { selectNumbering } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
-
-export function ToothSummary({ position }: { position: ToothPosition }) {
-  const { t } = useTranslation();
-  const numbering = useAppSelector(selectNumbering);
-  return (
-    <View accessible style={styles.row}>
-      <Badge label={getToothNumber(position, numbering)} />
-      <Text variant="caption" color="textSecondary">
-        {t('tooth.typicalLoss', { ...TYPICAL_AGES[position].loss })}
-      </Text>
-    </View>
-  );
-}
 
 export function SuccessorCard({ position }: { position: ToothPosition }) {
   const { t } = useTranslation();

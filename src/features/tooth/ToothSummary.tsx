@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import { getToothNumber } from '@/domain/numbering';
+import type { ToothPosition } from '@/domain/toothPositions';
+import { TYPICAL_AGES } from '@/domain/typicalAges';
+import { useAppSelector } from '@/store/hooks';
+import { selectNumbering } from '@/store/selectors';
+import { SPACING } from '@/theme/metrics';
+
+export function ToothSummary({ position }: { position: ToothPosition }) {
+  const { t } = useTranslation();
+  const numbering = useAppSelector(selectNumbering);
+  return (
+    <View accessible style={styles.row}>
+      <Badge label={getToothNumber(position, numbering)} />
+      <Text variant="caption" color="textSecondary">
+        {t('tooth.typicalLoss', { ...TYPICAL_AGES[position].loss })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});
