@@ -12,7 +12,6 @@ const ICON_NAMES = [
   'arrow-undo-outline',
   'arrow-up-circle-outline',
   'bandage-outline',
-  'book',
   'book-outline',
   'calendar-outline',
   'camera-outline',

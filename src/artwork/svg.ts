@@ -1,4 +1,4 @@
-export interface ViewBox {
+interface ViewBox {
   x?: number;
   y?: number;
   width: number;

@@ -30,7 +30,7 @@ export interface ExportedBackup {
   incompleteTeeth: IncompleteTooth[];
 }
 
-export type ExportResult = { status: 'exported'; backup: ExportedBackup } | { status: 'cancelled' };
+type ExportResult = { status: 'exported'; backup: ExportedBackup } | { status: 'cancelled' };
 
 export interface ExportInput extends TaskOptions {
   /** In bytes. */

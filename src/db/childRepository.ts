@@ -1,19 +1,12 @@
 import { eq } from 'drizzle-orm';
 
 import type { Child, ChildProfile } from '@/domain/child';
-import { AppError } from '@/domain/errors';
 
 import type { Session } from './database';
 import { childrenTable } from './schema';
 
 export async function listChildren(session: Session): Promise<Child[]> {
   return session.select().from(childrenTable).orderBy(childrenTable.sortOrder, childrenTable.id);
-}
-
-export async function getChild(session: Session, childId: string): Promise<Child> {
-  const [child] = await session.select().from(childrenTable).where(eq(childrenTable.id, childId));
-  if (!child) throw new AppError({ code: 'recordNotFound' });
-  return child;
 }
 
 export async function insertChild(session: Session, child: Child): Promise<void> {

@@ -52,7 +52,7 @@ export interface Book extends KeepsakeOptions {
 /** Everything that decides what a printed keepsake shows. */
 export type Keepsake = Letter | Certificate | Book;
 
-export type LetterViolation = 'letterEmpty' | 'letterTooLong';
+type LetterViolation = 'letterEmpty' | 'letterTooLong';
 
 export function validateLetterBody(body: string): LetterViolation | null {
   if (body.trim() === '') return 'letterEmpty';

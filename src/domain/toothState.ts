@@ -14,7 +14,7 @@ export function canSaveState(savedState: ToothState, nextState: ToothState): boo
 }
 
 /** Returns the state that the tooth had before its current one. */
-export function getPreviousState({ state, looseDate }: ToothFields): ToothState {
+function getPreviousState({ state, looseDate }: ToothFields): ToothState {
   if (state === 'adultErupted') return 'lost';
   return state === 'lost' && looseDate ? 'loose' : 'in';
 }

@@ -8,7 +8,7 @@ export interface ToothDateLimits {
   today: CalendarDate;
 }
 
-export type ToothViolation = ErrorDetails & {
+type ToothViolation = ErrorDetails & {
   field: 'looseDate' | 'lostDate' | 'adultEruptedDate' | 'story';
 };
 

@@ -18,7 +18,7 @@ export type BillingResult =
   | { status: 'cancelled' };
 
 /** `OFFLINE`: the store is unreachable or timed out. `DECLINED`: it refused the request. */
-export type BillingErrorCode = 'OFFLINE' | 'DECLINED';
+type BillingErrorCode = 'OFFLINE' | 'DECLINED';
 
 export class BillingError extends Error {
   readonly code: BillingErrorCode;

@@ -22,7 +22,6 @@ export const TEXT_VARIANTS = {
   caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13, lineHeight: 18 },
   captionBold: { fontFamily: FONT_FAMILY.bold, fontSize: 13, lineHeight: 18 },
   footnote: { fontFamily: FONT_FAMILY.medium, fontSize: 12, lineHeight: 16 },
-  footnoteBold: { fontFamily: FONT_FAMILY.bold, fontSize: 12, lineHeight: 16 },
   label: {
     fontFamily: FONT_FAMILY.bold,
     fontSize: 12,

@@ -4,7 +4,7 @@ import type { JournalRows } from '@/domain/journalRows';
 
 import type { FakeDocument } from '../fakes/documentPicker.fake';
 
-export type ZipContent = Record<string, Buffer>;
+type ZipContent = Record<string, Buffer>;
 
 export type DataJson = JournalRows & Record<string, unknown>;
 

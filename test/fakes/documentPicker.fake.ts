@@ -11,7 +11,7 @@ export interface FakeDocument {
   bytes: Uint8Array;
 }
 
-export interface FakeDocumentPicker extends DocumentPicker {
+interface FakeDocumentPicker extends DocumentPicker {
   /** Sets the result of the next `pickDocuments` call. Without one, the call is cancelled. */
   setNextDocuments(documents: readonly FakeDocument[]): void;
 }

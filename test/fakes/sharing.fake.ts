@@ -1,13 +1,13 @@
 import type { Files } from '@/services/files';
 import type { Sharing } from '@/services/sharing';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;
 }
 
-export interface FakeSharing extends Sharing {
+interface FakeSharing extends Sharing {
   /** Returns each file as it was when it was shared. */
   getSharedFiles(): SharedFile[];
 }

@@ -1,7 +1,7 @@
 import type { Files } from '@/services/files';
 import { readWidgetStateJson, type Widgets, type WidgetState } from '@/services/widgets';
 
-export interface FakeWidgets extends Widgets {
+interface FakeWidgets extends Widgets {
   /** Returns what a placed widget read at its last reload, or null before the first one. */
   getDisplayedState(): WidgetState | null;
   getReloadCount(): number;

@@ -6,7 +6,7 @@ import { BOOK_PAGE_STYLES, type BookPage, renderBookPage } from './bookPage';
 import { html } from './html';
 import type { TemplateOutput } from './page';
 
-export interface BookContent {
+interface BookContent {
   coverPhotoDataUri: string | null;
   pages: BookPage[];
 }

@@ -5,8 +5,8 @@ import type { DatabaseConnection, DatabaseFile, SqlValue } from '../databaseFile
 
 export const DATABASE_NAME = 'journal.db';
 
-export async function openSqliteConnection(databaseName: string): Promise<DatabaseConnection> {
-  const database = await openDatabaseAsync(databaseName);
+async function openConnection(): Promise<DatabaseConnection> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
   return {
     async executeQuery(sql, parameters) {
       const statement = await database.prepareAsync(sql);
@@ -25,7 +25,7 @@ export async function openSqliteConnection(databaseName: string): Promise<Databa
 }
 
 export const phoneDatabaseFile: DatabaseFile = {
-  openConnection: () => openSqliteConnection(DATABASE_NAME),
+  openConnection,
 
   async archiveFile() {
     const archiveName = `damaged-${Date.now()}-${DATABASE_NAME}`;
