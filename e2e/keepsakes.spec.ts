@@ -26,7 +26,7 @@ import { createChildRow } from '@test/factories/rows';
 
 import { test } from './fixtures';
 import { composeHtml } from './keepsakes/composeHtml';
-import { findLayoutFaults } from './keepsakes/findLayoutFaults';
+import { findPageFaults } from './keepsakes/findPageFaults';
 import { printPageTexts } from './keepsakes/printPageTexts';
 
 const WIDEST_CHILD = createChildRow('W'.repeat(MAX_NAME_LENGTH));
@@ -86,7 +86,7 @@ async function expectIntactPages(page: Page, keepsake: Keepsake, expectedPageCou
 
   expect(pageTexts, description).toHaveLength(expectedPageCount);
   expect(pageTexts, description).not.toContain('');
-  expect(await page.evaluate(findLayoutFaults), description).toEqual([]);
+  expect(await page.evaluate(findPageFaults), description).toEqual([]);
 }
 
 for (const paperSize of PAPER_SIZES) {
@@ -125,7 +125,7 @@ test('no text in a book is clipped in any language', async ({ page }) => {
   for (const language of LANGUAGES) {
     await page.setContent(await composeHtml(createBook({ language, records })));
 
-    expect(await page.evaluate(findLayoutFaults), language).toEqual([]);
+    expect(await page.evaluate(findPageFaults), language).toEqual([]);
   }
 });
 

@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { type Language, LANGUAGES } from '@/domain/language';
 
 import { test } from './fixtures';
-import { findBrokenWords, findClippedTexts, findSmallTargets } from './layout/findLayoutFaults';
+import { findBrokenWords, findClippedTexts, findSmallTargets } from './layout/layoutFaults';
 import { scaleTexts } from './layout/scaleTexts';
 import { SCREEN_SCENARIOS } from './screens';
 import { SMALL_VIEWPORT, waitForStableLayout } from './screenScenario';

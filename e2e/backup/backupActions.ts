@@ -12,7 +12,7 @@ export function chooseBackup(app: AppDriver, buttonName: string, { name, bytes }
   });
 }
 
-/** Holds the preview's file writes back. The returned function lets them succeed or fail. */
+/** Blocks the preview's file writes. The returned function lets them succeed or fail. */
 export async function blockFileWrites(page: Page) {
   const unblockHandle = await page.evaluateHandle(() => {
     const openCache = caches.open.bind(caches);

@@ -33,9 +33,12 @@ export function findRuleViolation(rows: JournalRows, today: CalendarDate): strin
   const keepsakeDocs = indexById(rows.keepsakeDocs);
   const seenKeys = new Set<string>();
 
+  /** Records the key, and returns whether an earlier call had the same one. */
   function isDuplicateKey(...keyParts: string[]): boolean {
-    const previousSize = seenKeys.size;
-    return seenKeys.add(keyParts.join(' ')).size === previousSize;
+    const key = keyParts.join(' ');
+    if (seenKeys.has(key)) return true;
+    seenKeys.add(key);
+    return false;
   }
 
   const validateChildRow: RowValidator<Child> = (child) => {

@@ -15,6 +15,7 @@ import {
   editDataText,
   editEntries,
   flipBit,
+  unzipDocument,
   zipDocument,
 } from '@test/backup/zipEditing';
 import { createSingleChildRows, FAMILY_ROWS } from '@test/factories/rows';
@@ -124,7 +125,7 @@ it.each<[string, BackupEdit, ImportRejection]>([
   [
     'an entry that inflates past its declared size',
     async (backup) =>
-      setDirectoryField(DIRECTORY_RECORD.size, 10)(await editDataText(backup, String)),
+      setDirectoryField(DIRECTORY_RECORD.size, 10)(await zipDocument(await unzipDocument(backup))),
     { code: 'corrupt', fileName },
   ],
 ])('rejects %s', async (_description, editBackup, rejection) => {

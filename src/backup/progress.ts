@@ -1,4 +1,4 @@
-/** Counts photos. */
+/** The progress of an export or import, in photos. */
 export interface Progress {
   completedCount: number;
   totalCount: number;

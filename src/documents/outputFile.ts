@@ -9,7 +9,7 @@ export function createFileName(parts: readonly string[], extension: string): str
   return `${words.join('-')}.${extension}`;
 }
 
-/** Returns where a file that is made to be printed or shared goes. */
+/** Returns the temporary URI for a file to print or share. */
 export function getOutputUri(files: Files, fileName: string): string {
   return getTemporaryDirectory(files) + encodeURIComponent(fileName);
 }

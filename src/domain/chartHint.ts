@@ -9,7 +9,7 @@ export type ChartHint =
   | { type: 'next'; tooth: Tooth; pairedTooth: Tooth | undefined }
   | { type: 'complete' };
 
-/** Returns the most pressing thing to say about a child's `teeth`. */
+/** Returns the hint of the highest priority that applies to a child's `teeth`. */
 export function getChartHint(teeth: readonly Tooth[], today: CalendarDate): ChartHint {
   const toothLostToday = teeth.find(
     (tooth) => tooth.lostDate === today && !tooth.isLostDateApproximate,

@@ -3,14 +3,14 @@ import type { Timestamp } from './calendarDate';
 export const PRODUCT_TYPES = ['yearly', 'lifetime', 'none'] as const;
 export type ProductType = (typeof PRODUCT_TYPES)[number];
 
-/** The store's last successful answer. */
+/** The result of the last successful billing query. */
 export interface Entitlement {
   isPlus: boolean;
   productType: ProductType;
   expiresAt: Timestamp | null;
   /** Whether Yearly renews. It can be true with Lifetime, whose purchase does not cancel Yearly. */
   willAutoRenew: boolean;
-  /** Null until the store has answered once. */
+  /** Null until a billing query has succeeded. */
   checkedAt: Timestamp | null;
 }
 

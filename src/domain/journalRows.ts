@@ -5,7 +5,7 @@ import type { Photo } from './photo';
 import type { Settings } from './settings';
 import { countLostTeeth, type Tooth } from './tooth';
 
-/** The rows that belong to the family, unlike reminders and the entitlement, which are a phone's. */
+/** The rows that an import replaces. Reminders and the entitlement are specific to a device. */
 export interface JournalRows {
   children: Child[];
   teeth: Tooth[];

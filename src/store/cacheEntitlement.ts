@@ -6,7 +6,7 @@ import { entitlementLoaded } from './entitlementSlice';
 import type { StoreContext } from './storeContext';
 import { writeWithSettings } from './writeWithSettings';
 
-/** Applies a successful answer of the store, and saves it for launches without a network. */
+/** Applies the result of a billing request, and saves it for launches without a network. */
 export async function cacheEntitlement(
   context: StoreContext,
   entitlement: Entitlement,

@@ -11,7 +11,7 @@ export async function chooseBackup(
   await pressButton('Choose a backup');
 }
 
-/** Holds every call of `files[methodName]` back, and returns the function that lets them run. */
+/** Blocks every call of `files[methodName]`, and returns the function that unblocks them. */
 export function blockFileMethod(
   { files }: TestDevice,
   methodName: 'readBytes' | 'writeBytes' | 'moveFile',

@@ -14,8 +14,8 @@ import { GradientCard } from '../ui/GradientCard';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { ColourField } from './ColourField';
-import { useAgeToday } from './useAgeToday';
 import type { ChildFormState } from './useChildForm';
+import { useFormatAgeToday } from './useFormatAgeToday';
 
 /** The birthday picker opens at the age when first teeth come out. */
 const INITIAL_AGE_YEARS = 6;
@@ -70,7 +70,7 @@ export function ChildForm({ form: { control } }: { form: ChildFormState }) {
 
 function ChildPreview({ control }: Pick<ChildFormState, 'control'>) {
   const { t } = useTranslation();
-  const formatAgeToday = useAgeToday();
+  const formatAgeToday = useFormatAgeToday();
   const [name, birthDate, colour] = useWatch({ control, name: ['name', 'birthDate', 'colour'] });
   return (
     <GradientCard accessible>

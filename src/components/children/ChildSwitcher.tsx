@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useChangeSettings } from '../useChangeSettings';
 import { useAddChild } from './useAddChild';
-import { useAgeToday } from './useAgeToday';
+import { useFormatAgeToday } from './useFormatAgeToday';
 
 interface ChildSwitcherProps {
   /** The active child. */
@@ -70,7 +70,7 @@ export function ChildSwitcher({ child, variant = 'pill' }: ChildSwitcherProps) {
 }
 
 function ChildOptions(props: { value: string; onChange: (childId: string) => void }) {
-  const formatAgeToday = useAgeToday();
+  const formatAgeToday = useFormatAgeToday();
   const options = useChildren().map((child) => ({
     value: child.id,
     label: child.name,

@@ -4,7 +4,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { Artwork } from '../ui/Artwork';
 
-/** A mouth that neither moves nor takes taps. */
+/** The mouth without animation or touch handling. */
 export function MouthDrawing({ teeth, width }: { teeth: readonly MouthTooth[]; width: number }) {
   const { colorScheme } = useTheme();
   const height = (width * MOUTH_SIZE.height) / MOUTH_SIZE.width;

@@ -21,7 +21,7 @@ interface FreeChildSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function FreeChildSheet({ child, isOpen, onClose }: FreeChildSheetProps) {
   const { t } = useTranslation();
   const [chooseFreeChild] = useChooseFreeChildMutation();
-  const confirmation = useAsyncAction(async () => {
+  const confirmAction = useAsyncAction(async () => {
     await chooseFreeChild(child.id).unwrap();
     playHaptic('success');
   });
@@ -33,11 +33,11 @@ export function FreeChildSheet({ child, isOpen, onClose }: FreeChildSheetProps) 
         <Text variant="bodyBold">{child.name}</Text>
       </View>
       <Text color="textSecondary">{t('readOnly.confirmMessage')}</Text>
-      <FieldError message={confirmation.errorMessage} />
+      <FieldError message={confirmAction.errorMessage} />
       <Button
         label={t('readOnly.confirm')}
-        isLoading={confirmation.isRunning}
-        onPress={confirmation.run}
+        isLoading={confirmAction.isRunning}
+        onPress={confirmAction.run}
       />
       <Button variant="plain" label={t('common.cancel')} onPress={onClose} />
     </Sheet>

@@ -11,7 +11,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
-  /** What a screen reader says. */
+  /** The accessibility label. */
   label: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

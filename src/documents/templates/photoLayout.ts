@@ -12,7 +12,7 @@ const GAP = 14;
 const PORTRAIT_RATIO = 3 / 4;
 const LANDSCAPE_RATIO = 3 / 2;
 const MAX_GRID_RATIO = 6 / 5;
-/** In a lower area, two rows would crop each photo to a sliver. */
+/** Below this area height, two rows would crop away most of each photo. */
 const MIN_GRID_HEIGHT = 400;
 
 /** A single photo is not cropped, unless it is narrower than 3:4 or wider than 3:2. */

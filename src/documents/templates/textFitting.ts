@@ -56,7 +56,7 @@ function countWrappedLines(line: string, typeface: Typeface, maxWidthEm: number)
   return lineCount;
 }
 
-/** Estimates generously. A document runs no script, so it cannot measure its own text. */
+/** Overestimates by design: a document runs no script, so it cannot measure its own text. */
 export function estimateTextHeight(text: string, box: TextBox, fontSize: number): number {
   const lineCount = text
     .split('\n')

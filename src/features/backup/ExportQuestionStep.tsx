@@ -22,7 +22,7 @@ export function ExportQuestionStep({ exportedAt, onDecline }: ExportQuestionStep
   const { t } = useTranslation();
   const [changeSettings, { isSuccess: isRecorded }] = useChangeSettingsMutation();
 
-  const recordExport = useAsyncAction(async () => {
+  const confirmAction = useAsyncAction(async () => {
     await changeSettings({ lastExportAt: exportedAt, unexportedLossCount: 0 }).unwrap();
     playHaptic('success');
   });
@@ -40,8 +40,8 @@ export function ExportQuestionStep({ exportedAt, onDecline }: ExportQuestionStep
 
   const footer = (
     <>
-      {recordExport.errorMessage && <Notice tone="error" message={recordExport.errorMessage} />}
-      <Button label={t('export.question.confirm')} onPress={recordExport.run} />
+      {confirmAction.errorMessage && <Notice tone="error" message={confirmAction.errorMessage} />}
+      <Button label={t('export.question.confirm')} onPress={confirmAction.run} />
       <Button variant="secondary" label={t('export.question.decline')} onPress={onDecline} />
     </>
   );

@@ -27,7 +27,7 @@ export function ExportReadyStep({ backup, onShared }: ExportReadyStepProps) {
   const { backupFiles } = backup;
   const [unsharedFiles, setUnsharedFiles] = useState(backupFiles);
 
-  const share = useAsyncAction(async (file: BackupFile) => {
+  const shareAction = useAsyncAction(async (file: BackupFile) => {
     await sharing.shareFile(file.uri, 'application/zip');
     const remainingFiles = unsharedFiles.filter((unsharedFile) => unsharedFile !== file);
     if (remainingFiles.length === 0) onShared();
@@ -49,7 +49,7 @@ export function ExportReadyStep({ backup, onShared }: ExportReadyStepProps) {
 
   const footer = (
     <>
-      {share.errorMessage && <Notice tone="error" message={share.errorMessage} />}
+      {shareAction.errorMessage && <Notice tone="error" message={shareAction.errorMessage} />}
       <Button
         icon="share-outline"
         label={
@@ -57,7 +57,7 @@ export function ExportReadyStep({ backup, onShared }: ExportReadyStepProps) {
             ? t('export.ready.sharePart', getPartValues(nextFile))
             : t('export.ready.share')
         }
-        onPress={() => share.run(nextFile)}
+        onPress={() => shareAction.run(nextFile)}
       />
     </>
   );
@@ -78,7 +78,7 @@ export function ExportReadyStep({ backup, onShared }: ExportReadyStepProps) {
               icon={unsharedFiles.includes(file) ? 'document-outline' : 'document'}
               label={t('export.ready.part', getPartValues(file))}
               value={formatSize(file)}
-              onPress={() => share.run(file)}
+              onPress={() => shareAction.run(file)}
             />
           ))}
         </ListSection>

@@ -50,7 +50,7 @@ export function ImportReviewStep({ stagedImport, onConfirm }: ImportReviewStepPr
     );
   }
 
-  // The harmless button is last, because Cancel was in that position a moment ago.
+  // A late tap on the previous step's Cancel hits the last button, so it must not be destructive.
   const footer = (
     <>
       <Button variant="danger" label={t('import.review.replace')} onPress={onConfirm} />

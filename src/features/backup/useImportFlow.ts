@@ -26,7 +26,7 @@ export function useImportFlow() {
 
   useWorkingDirectory('stagedImport' in state ? state.stagedImport.directoryUri : undefined);
 
-  const choose = useAsyncAction(async () => {
+  const chooseAction = useAsyncAction(async () => {
     // The picker copies each file to the cache, which fails on a full disk.
     const documents = await documentPicker.pickDocuments().catch((error: unknown) => {
       setState({ status: 'failed', error: toErrorDetails(error) });
@@ -39,7 +39,7 @@ export function useImportFlow() {
     setState(data ?? { status: 'failed', error });
   });
 
-  const confirm = useAsyncAction(async (stagedImport: StagedImport) => {
+  const confirmAction = useAsyncAction(async (stagedImport: StagedImport) => {
     setState({ status: 'committing', stagedImport });
     const { error } = await commitImport({ stagedImport, onProgress: startTask().onProgress });
     if (error) return setState({ status: 'failed', error });
@@ -50,9 +50,9 @@ export function useImportFlow() {
   return {
     state,
     progress,
-    isChoosing: choose.isRunning,
-    chooseBackup: choose.run,
+    isChoosing: chooseAction.isRunning,
+    chooseBackup: chooseAction.run,
     cancelStaging: cancelTask,
-    confirmImport: confirm.run,
+    confirmImport: confirmAction.run,
   };
 }

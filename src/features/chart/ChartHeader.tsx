@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { ChildSwitcher } from '@/components/children/ChildSwitcher';
-import { useAgeToday } from '@/components/children/useAgeToday';
+import { useFormatAgeToday } from '@/components/children/useFormatAgeToday';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,7 @@ import { SPACING } from '@/theme/metrics';
 
 /** `teeth` is undefined while it loads. */
 export function ChartHeader({ child, teeth }: { child: Child; teeth: Tooth[] | undefined }) {
-  const formatAgeToday = useAgeToday();
+  const formatAgeToday = useFormatAgeToday();
   return (
     <GradientCard style={styles.card}>
       <View style={styles.identity}>

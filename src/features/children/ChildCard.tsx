@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MOUTH_SIZE } from '@/artwork/mouthGeometry';
 import { Avatar } from '@/components/Avatar';
-import { useAgeToday } from '@/components/children/useAgeToday';
+import { useFormatAgeToday } from '@/components/children/useFormatAgeToday';
 import { MouthDrawing } from '@/components/mouth/MouthDrawing';
 import { Badge } from '@/components/ui/Badge';
 import { useCardStyle } from '@/components/ui/Card';
@@ -28,7 +28,7 @@ export function ChildCard({ child }: { child: Child }) {
   const { t } = useTranslation();
   const cardStyle = useCardStyle();
   const changeSettings = useChangeSettings();
-  const formatAgeToday = useAgeToday();
+  const formatAgeToday = useFormatAgeToday();
   const canEdit = useCanEditChild(child.id);
   const isRow = useWindowDimensions().fontScale <= MAX_ROW_FONT_SCALE;
   const { data: teeth } = useGetTeethQuery(child.id);

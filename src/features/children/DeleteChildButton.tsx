@@ -47,7 +47,7 @@ export function DeleteChildButton(props: DeleteChildProps) {
   );
 }
 
-/** Holds `typedName` inside the sheet's portal, which passes new props on one render late. */
+/** `typedName` is state of this component, because the sheet's portal delays props by one render. */
 function DeleteChildForm({ child, onDeleted }: DeleteChildProps) {
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState('');

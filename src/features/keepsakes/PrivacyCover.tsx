@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/theme/metrics';
 
-/** Stands in for content that would show a watching child who writes the letters. */
+/** Replaces the letters and certificates until `onOpen`, because the child may be watching. */
 export function PrivacyCover({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation();
   return (

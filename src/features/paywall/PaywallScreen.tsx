@@ -19,7 +19,7 @@ export function PaywallScreen() {
   const [initialProductType] = useState(productType);
   const isFocused = useIsFocused();
 
-  // A subscriber who was not stopped by a limit has come to buy Lifetime.
+  // A Yearly subscriber who opens the Paywall without a `feature` is offered Lifetime.
   const isUpgrade = !feature && initialProductType === 'yearly' && productType === 'yearly';
   const reason = isUpgrade ? 'upgrade' : (feature ?? 'general');
 

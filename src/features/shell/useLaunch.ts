@@ -6,7 +6,7 @@ import { type AppStore, createStore } from '@/store/createStore';
 import { FONT_ASSETS } from '@/theme/fonts';
 
 export interface LaunchOptions {
-  /** Sets an unreadable database aside and starts with a new one, to import a backup into. */
+  /** Archives an unreadable database and starts with a new one, to import a backup into. */
   isRestoring: boolean;
 }
 

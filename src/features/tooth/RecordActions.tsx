@@ -15,7 +15,7 @@ interface RecordActionsProps {
   onUndone: () => void;
 }
 
-/** What can be done with a saved record. */
+/** The share, replay, move and undo actions of a saved record. */
 export function RecordActions({ record, isReadOnly, onUndone }: RecordActionsProps) {
   const { t } = useTranslation();
   const [isUndoSheetOpen, setIsUndoSheetOpen] = useState(false);

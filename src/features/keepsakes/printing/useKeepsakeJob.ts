@@ -15,7 +15,7 @@ type JobState =
 
 export type KeepsakeJob = ReturnType<typeof useKeepsakeJob>;
 
-/** The PDF renderer reports no progress, so the bar rests here while it runs. */
+/** The PDF renderer reports no progress, so `progress` keeps this value while it runs. */
 const COMPOSED_PROGRESS = 0.85;
 
 /** Previews, prints or saves `keepsake`, one job at a time. Unmounting cancels the job. */

@@ -9,7 +9,7 @@ import { useGetGiftHistoryQuery } from '@/store/giftHistoryApi';
 
 import type { ToothFormState } from '../useToothForm';
 
-/** What was left last time and for siblings, so that the parent can be fair. */
+/** Lists the gifts for the previous tooth, and for each sibling's tooth of the same ordinal. */
 export function GiftHistory({ form, tooth }: { form: ToothFormState; tooth: Tooth }) {
   const localization = useLocalization();
   const { t } = localization;

@@ -25,7 +25,7 @@ interface GiftSectionProps {
   isReadOnly: boolean;
 }
 
-/** Everything that would give the secret away. It always starts closed. */
+/** The gift and reminder fields. It always starts collapsed, because the child may be watching. */
 export function GiftSection({ form, record, isReadOnly }: GiftSectionProps) {
   const localization = useLocalization();
   const { t } = localization;

@@ -73,7 +73,7 @@ export function usePhotoPicker(
     phaseRef.current = 'editing';
     addPendingImages();
     return () => {
-      // An unmount behind the picker is the destruction that the draft exists for.
+      // An unmount while picking means that Android destroyed the activity, so the draft is kept.
       if (phaseRef.current !== 'picking') void dispatch(discardDraft.initiate(toothId));
       phaseRef.current = 'closed';
     };

@@ -8,7 +8,7 @@ import { CompactLayout } from './CompactLayout';
 import type { WidgetEntry } from './loadWidgetEntry';
 import { WideLayout } from './WideLayout';
 
-const MINIMUM_WIDE_WIDTH = 230;
+const MIN_WIDE_WIDTH = 230;
 
 const ROOT_STYLE: OverlapWidgetStyle = {
   width: 'match_parent',
@@ -33,7 +33,7 @@ export function AndroidWidget({ entry, width, height }: AndroidWidgetProps) {
       </OverlapWidget>
     );
   }
-  const Layout = width >= MINIMUM_WIDE_WIDTH && width > height ? WideLayout : CompactLayout;
+  const Layout = width >= MIN_WIDE_WIDTH && width > height ? WideLayout : CompactLayout;
   return (
     <OverlapWidget
       accessibilityLabel={entry.content.accessibilityLabel}

@@ -8,15 +8,15 @@ import { WidgetText } from './WidgetText';
 
 /** The widget size at which the text has a scale of 1. */
 const BASE_SIZE = { width: 320, height: 168 };
-const MINIMUM_DETAIL_HEIGHT = 140;
-const MAXIMUM_PICTURE_FRACTION = 0.44;
+const MIN_DETAIL_HEIGHT = 140;
+const MAX_PICTURE_FRACTION = 0.44;
 
 /** The picture beside the text. */
 export function WideLayout({ entry, width, height }: WidgetViewProps) {
   const { content } = entry;
   const scale = Math.min(width / BASE_SIZE.width, height / BASE_SIZE.height);
   const pictureHeight = height - 2 * SPACING.sm;
-  const pictureWidth = Math.min(pictureHeight, width * MAXIMUM_PICTURE_FRACTION);
+  const pictureWidth = Math.min(pictureHeight, width * MAX_PICTURE_FRACTION);
   const textWidth = width - SPACING.sm - pictureWidth - 2 * SPACING.md;
   return (
     <FlexWidget
@@ -32,7 +32,7 @@ export function WideLayout({ entry, width, height }: WidgetViewProps) {
           scale={scale}
         />
         {content.progress !== null && <ProgressBar progress={content.progress} width={textWidth} />}
-        {content.detail && height >= MINIMUM_DETAIL_HEIGHT && (
+        {content.detail && height >= MIN_DETAIL_HEIGHT && (
           <WidgetText variant="detail" value={content.detail} scale={scale} />
         )}
       </FlexWidget>

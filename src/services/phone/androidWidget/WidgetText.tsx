@@ -20,7 +20,7 @@ const VARIANTS = {
   detail: { fontFamily: 'DMSans_500Medium', fontSize: 12, color: textSecondary, maxLines: 2 },
 } as const;
 
-const MINIMUM_FONT_SIZE = 12;
+const MIN_FONT_SIZE = 12;
 
 interface WidgetTextProps {
   variant: keyof typeof VARIANTS;
@@ -37,7 +37,7 @@ export function WidgetText({ variant, value, scale }: WidgetTextProps) {
       truncate="END"
       // A widget cannot scroll, so its text grows with its size instead of the system's font scale.
       allowFontScaling={false}
-      style={{ ...style, fontSize: Math.max(MINIMUM_FONT_SIZE, Math.round(fontSize * scale)) }}
+      style={{ ...style, fontSize: Math.max(MIN_FONT_SIZE, Math.round(fontSize * scale)) }}
     />
   );
 }

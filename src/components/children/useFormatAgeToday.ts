@@ -5,7 +5,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 
 /** Returns a function that formats a birth date as "7 y 1 m today". */
-export function useAgeToday(): (birthDate: CalendarDate) => string {
+export function useFormatAgeToday(): (birthDate: CalendarDate) => string {
   const { t, formatter } = useLocalization();
   const today = useAppSelector(selectToday);
   return (birthDate) =>

@@ -2,7 +2,7 @@
  * Runs in the browser. Returns a description of each paragraph that is wider than its box, leaves
  * the padding of its page, or overlaps another paragraph or a photo.
  */
-export async function findLayoutFaults(): Promise<string[]> {
+export async function findPageFaults(): Promise<string[]> {
   await document.fonts.ready;
   const TOLERANCE = 1;
   const isOverlapping = (first: DOMRect, second: DOMRect) =>
