@@ -88,6 +88,14 @@ describe('the content', () => {
     await flushStore();
 
     expect(widgets.getDisplayedState()?.content.detail).toContain('1 juin 2024');
+  });
+
+  it('follows the default character of the language', async () => {
+    const { store, widgets } = await launchWithPhotos();
+
+    await store.dispatch(changeSettings.initiate({ language: 'fr' }));
+    await flushStore();
+
     expect(widgets.getDisplayedState()?.toothCharacter).toBe('mouse');
   });
 

@@ -40,7 +40,7 @@ describe('adding a second photo on the free tier', () => {
     expect(countCameraLaunches()).toBe(0);
   });
 
-  it('holds the camera back on iOS while the Paywall slides away', async () => {
+  it('delays the camera on iOS until the Paywall has been dismissed', async () => {
     await pressButton('Start free trial');
 
     await pressButton('Continue');

@@ -91,12 +91,17 @@ describe('gifts', () => {
 });
 
 describe('photos', () => {
-  it('are limited to four on a page, and the screen says so', async () => {
+  it('are limited to four on a page', async () => {
     const device = await renderOneToothBook({ photoCount: 5 });
 
     await pressButton('Print');
 
     expect(countPhotosPerPage(device)).toEqual([1, 4]);
+  });
+
+  it('have a notice when a page leaves some out', async () => {
+    await renderOneToothBook({ photoCount: 5 });
+
     expect(screen.getByText(/Its page shows the first four/)).toBeVisible();
   });
 

@@ -97,13 +97,20 @@ it.each([
   expect(screen.getByRole('button', { name: expectedButton })).toBeOnTheScreen();
 });
 
-it('offers an export, and then returns to the confirmation', async () => {
+it('offers an export', async () => {
   await openDeletionSheet('Mila');
 
   await pressButton('Export first');
+
   expect(screen.getByRole('heading', { name: 'Export everything' })).toBeOnTheScreen();
+});
+
+it('returns from the export to the confirmation', async () => {
+  await openDeletionSheet('Mila');
+  await pressButton('Export first');
 
   await pressButton('Close');
+
   expect(screen.getByRole('heading', { name: 'Delete Mila?' })).toBeOnTheScreen();
 });
 

@@ -67,16 +67,23 @@ it('saves an adult tooth without inventing its date', async () => {
   });
 });
 
-it('has one celebration for all teeth, which ends on the Chart', async () => {
-  await selectTeeth([INCISOR, CANINE]);
-  await pickMonth(INCISOR, 'February 2024');
-  await pickDay(CANINE, '2024-05-05');
+describe('after two teeth are saved', () => {
+  beforeEach(async () => {
+    await selectTeeth([INCISOR, CANINE]);
+    await pickMonth(INCISOR, 'February 2024');
+    await pickDay(CANINE, '2024-05-05');
+    await pressButton('Save and celebrate');
+  });
 
-  await pressButton('Save and celebrate');
-  expect(screen.getByText('2 teeth are now in your journal')).toBeOnTheScreen();
-  await closeCelebration();
+  it('has one celebration for both', () => {
+    expect(screen.getByText('2 teeth are now in your journal')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('2 lost, 18 to go')).toBeOnTheScreen();
+  it('ends on the Chart', async () => {
+    await closeCelebration();
+
+    expect(screen.getByText('2 lost, 18 to go')).toBeOnTheScreen();
+  });
 });
 
 it('saves nothing while a tooth has no date', async () => {

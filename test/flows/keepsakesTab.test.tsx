@@ -89,6 +89,13 @@ describe('certificates', () => {
     await selectOption('All twenty');
 
     expect(getPreview()).toHaveTextContent(/First tooth January 5, 2024 Last tooth Age The Tooth/);
+  });
+
+  it('counts the teeth that remain for "All twenty"', async () => {
+    await renderKeepsakes('Certificates', { children: [CHILD_WITH_THREE_TEETH] });
+
+    await selectOption('All twenty');
+
     expect(screen.getByText(/^17 teeth to go/)).toBeVisible();
   });
 });

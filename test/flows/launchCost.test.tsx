@@ -59,7 +59,7 @@ it('touches no file before the Chart', async () => {
   expect(fileUris).toEqual([]);
 });
 
-it('shows the Chart while the store has not answered', async () => {
+it('shows the Chart while the billing query is pending', async () => {
   const device = await createDevice();
   device.billing.setOptions({ connection: 'slow' });
 
@@ -68,7 +68,7 @@ it('shows the Chart while the store has not answered', async () => {
   expect(screen.getByText(CHART_TEXT)).toBeOnTheScreen();
 });
 
-it('evaluates no ZIP code, print code or other language', async () => {
+it('evaluates no ZIP or print module', async () => {
   await launchApp(await createDevice());
 
   expect(mockEvaluatedModules).toEqual([]);
