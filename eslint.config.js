@@ -40,6 +40,22 @@ const releaseZone = {
   message: 'Release code must not import development or test code.',
 };
 
+/** Packages, then aliases, then relative paths, each group in alphabetical order. */
+const importOrder = {
+  groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [
+    // Notifee reads its native module on import, so the fake must be evaluated first.
+    { pattern: '@test/fakes/notifeeNativeModule', group: 'external', position: 'before' },
+    { pattern: '{@,@test}/**', group: 'internal' },
+    { pattern: './**', group: 'sibling', position: 'after' },
+  ],
+  pathGroupsExcludedImportTypes: [],
+  distinctGroup: false,
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  named: true,
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/.expo', '**/dist', 'android', 'ios', 'screenshots', 'test-results']),
   expoConfig,
@@ -60,6 +76,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.json$', '[sS]ervices$'] }],
       // An async function without await turns a synchronous throw into a rejection.
       '@typescript-eslint/require-await': 'off',
+      'import/order': ['error', importOrder],
+      curly: ['error', 'multi-line'],
       // TypeScript already checks what these rules check, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

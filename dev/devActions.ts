@@ -28,8 +28,9 @@ async function copyPortrait(files: Files, index: number): Promise<string> {
 
 /** Deletes every child, resets the settings apart from the language, and adds `seeds`. */
 export async function replaceJournal(context: StoreContext, seeds: ChildSeed[]): Promise<void> {
-  for (const child of await context.database.read(listChildren))
+  for (const child of await context.database.read(listChildren)) {
     await removeChild(context, child.id);
+  }
   const defaultSettings = createDefaultSettings(context.getState().settings.language);
   await writeWithSettings(context, (session) => updateSettings(session, defaultSettings));
 

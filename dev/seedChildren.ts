@@ -1,3 +1,5 @@
+import { updateSettings } from '@/db/settingsRepository';
+import { listTeeth } from '@/db/toothRepository';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { AVATAR_COLOURS } from '@/domain/child';
 import { FREE_ENTITLEMENT } from '@/domain/entitlement';
@@ -5,8 +7,6 @@ import { EMPTY_GIFT_FIELDS, type GiftFields } from '@/domain/gift';
 import type { PhotoFields } from '@/domain/photo';
 import { INITIAL_TOOTH_FIELDS, type ToothFields, type ToothState } from '@/domain/tooth';
 import type { ToothPosition } from '@/domain/toothPositions';
-import { updateSettings } from '@/db/settingsRepository';
-import { listTeeth } from '@/db/toothRepository';
 import { createDraftPhoto } from '@/photos/createDraftPhoto';
 import { addChild } from '@/store/mutations/childMutations';
 import { saveTooth } from '@/store/mutations/saveTooth';

@@ -2,11 +2,11 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-import { CHARACTER_SIZE, drawCharacter } from '../src/artwork/characters';
-import { drawSparkle } from '../src/artwork/sparkle';
-import { createSvg } from '../src/artwork/svg';
-import { TOOTH_SILHOUETTE_PATH } from '../src/artwork/toothSilhouette';
-import { NIGHT_COLORS, NIGHT_GRADIENT } from '../src/theme/colors';
+import { CHARACTER_SIZE, drawCharacter } from '@/artwork/characters';
+import { drawSparkle } from '@/artwork/sparkle';
+import { createSvg } from '@/artwork/svg';
+import { TOOTH_SILHOUETTE_PATH } from '@/artwork/toothSilhouette';
+import { NIGHT_COLORS, NIGHT_GRADIENT } from '@/theme/colors';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../assets');
 const ICON_SIZE = 1024;

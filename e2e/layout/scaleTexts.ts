@@ -12,8 +12,9 @@ export function scaleTexts(fontScale: number): void {
     const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
     for (let fiber = fiberEntry?.[1] as ReactFiber | null; fiber; fiber = fiber.return) {
       if (fiber.memoizedProps?.allowFontScaling === false) return 1;
-      if (fiber.memoizedProps?.maxFontSizeMultiplier)
+      if (fiber.memoizedProps?.maxFontSizeMultiplier) {
         return fiber.memoizedProps.maxFontSizeMultiplier;
+      }
     }
     return fontScale;
   }
@@ -31,6 +32,7 @@ export function scaleTexts(fontScale: number): void {
     if (lineHeight !== 'normal') keyframe.lineHeight = `calc(${lineHeight} * ${scale})`;
     return { element, keyframe };
   });
-  for (const { element, keyframe } of scalings)
+  for (const { element, keyframe } of scalings) {
     element.animate([keyframe], { id: 'fontScale', fill: 'forwards' });
+  }
 }

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { accessSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { ANDROID_WIDGET_NAME, APP_ID } from '@/domain/appIdentity';
+import { LANGUAGES } from '@/domain/language';
+
 import { readNativeStrings } from '../../plugins/nativeStrings';
-import { ANDROID_WIDGET_NAME, APP_ID } from '../../src/domain/appIdentity';
-import { LANGUAGES } from '../../src/domain/language';
 import { listMergedPermissions } from './androidPermissions';
 import { listExpoAndroidProjects } from './autolinking';
 import { type Checks, readText } from './project';

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { APP_GROUP_ID, APP_ID } from '../../src/domain/appIdentity';
-import { LANGUAGES } from '../../src/domain/language';
+import { APP_GROUP_ID, APP_ID } from '@/domain/appIdentity';
+import { LANGUAGES } from '@/domain/language';
+
 import { listAppleModules } from './autolinking';
 import { type Checks, readText } from './project';
 

@@ -1,4 +1,5 @@
-import type { Size } from '../domain/paper';
+import type { Size } from '@/domain/paper';
+
 import {
   drawStar,
   drawToothSymbol,

@@ -1,4 +1,5 @@
-import type { ToothCharacter } from '../domain/settings';
+import type { ToothCharacter } from '@/domain/settings';
+
 import { FAIRY_LAYERS } from './fairy';
 import { MOUSE_LAYERS } from './mouse';
 import { createSvg } from './svg';

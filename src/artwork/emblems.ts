@@ -1,5 +1,6 @@
-import type { ToothCharacter } from '../domain/settings';
-import { TOOTH_COUNT } from '../domain/toothPositions';
+import type { ToothCharacter } from '@/domain/settings';
+import { TOOTH_COUNT } from '@/domain/toothPositions';
+
 import {
   drawCenteredCharacter,
   drawStar,

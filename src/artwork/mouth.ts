@@ -1,6 +1,7 @@
-import type { Tooth, ToothState } from '../domain/tooth';
-import { TOOTH_POSITIONS, type ToothPosition } from '../domain/toothPositions';
-import type { ColorScheme } from '../theme/colors';
+import type { Tooth, ToothState } from '@/domain/tooth';
+import { TOOTH_POSITIONS, type ToothPosition } from '@/domain/toothPositions';
+import type { ColorScheme } from '@/theme/colors';
+
 import { MOUTH_SIZE, TOOTH_PLACEMENTS } from './mouthGeometry';
 import { createSvg } from './svg';
 import { drawTooth } from './tooth';

@@ -1,4 +1,5 @@
-import { TOOTH_POSITIONS } from '../domain/toothPositions';
+import { TOOTH_POSITIONS } from '@/domain/toothPositions';
+
 import { findNearestTooth, MOUTH_SIZE, TOOTH_PLACEMENTS } from './mouthGeometry';
 
 it.each(TOOTH_POSITIONS)('gives %s a round target 44 units across', (position) => {

@@ -1,4 +1,4 @@
-import { TOOTH_POSITIONS, type ToothPosition } from '../domain/toothPositions';
+import { TOOTH_POSITIONS, type ToothPosition } from '@/domain/toothPositions';
 
 /** The mouth is drawn as a dentist sees it: the child's right is on the left. */
 export const MOUTH_SIZE = { width: 340, height: 430 };

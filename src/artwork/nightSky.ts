@@ -1,5 +1,6 @@
-import type { Size } from '../domain/paper';
-import { NIGHT_GRADIENT } from '../theme/colors';
+import type { Size } from '@/domain/paper';
+import { NIGHT_GRADIENT } from '@/theme/colors';
+
 import { PRINT_MARGIN } from './borders';
 import { drawClouds } from './ornaments';
 import { getStarfieldSvg } from './starfield';

@@ -1,5 +1,6 @@
-import type { Size } from '../domain/paper';
-import type { ToothCharacter } from '../domain/settings';
+import type { Size } from '@/domain/paper';
+import type { ToothCharacter } from '@/domain/settings';
+
 import {
   drawCenteredCharacter,
   drawMoon,

@@ -1,4 +1,5 @@
-import type { ToothCharacter } from '../domain/settings';
+import type { ToothCharacter } from '@/domain/settings';
+
 import { CHARACTER_SIZE, drawCharacter } from './characters';
 import { TOOTH_SILHOUETTE_PATH } from './toothSilhouette';
 

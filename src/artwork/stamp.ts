@@ -1,4 +1,5 @@
-import type { LetterTemplateId } from '../domain/keepsakeDoc';
+import type { LetterTemplateId } from '@/domain/keepsakeDoc';
+
 import {
   drawMoon,
   drawStar,

@@ -1,4 +1,5 @@
-import type { ToothState } from '../domain/tooth';
+import type { ToothState } from '@/domain/tooth';
+
 import { CROWNS, type ToothPlacement } from './mouthGeometry';
 import { drawSparkle } from './sparkle';
 import { createSvg } from './svg';

@@ -28,8 +28,9 @@ export async function openBackup(
   assertCompleteSet(parts);
 
   const dataEntry = entries.get(DATA_ENTRY_NAME);
-  if (!dataEntry)
+  if (!dataEntry) {
     throw new ImportRejectionError({ code: 'invalidData', location: DATA_ENTRY_NAME });
+  }
   const data = parseBackupData(await readJsonEntry(dataEntry), dataEntry.fileName, now);
 
   const photoEntries = data.photos.flatMap((photo) => {

@@ -1,7 +1,7 @@
-import { createTestDevice } from '@test/testDevice';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlValue } from '@/services/databaseFile';
+import { createTestDevice } from '@test/testDevice';
 
 import { openDatabase, type Session } from './database';
 import {

@@ -3,8 +3,8 @@ import type { Size } from '@/domain/paper';
 import type { Photo } from '@/domain/photo';
 
 import { encodePrintPhoto, type PhotoServices } from './encodePrintPhoto';
-import type { BookPage } from './templates/bookPage';
 import { COVER_PHOTO_SIZE } from './templates/bookCover';
+import type { BookPage } from './templates/bookPage';
 import { layOutBookPage } from './templates/bookPageLayout';
 import { arrangePhotos } from './templates/photoLayout';
 

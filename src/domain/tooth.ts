@@ -61,8 +61,9 @@ export function countRemainingTeeth(teeth: readonly Tooth[]): number {
 /** Returns the lost teeth, oldest first. Teeth lost on the same day are ordered by position. */
 export function listLostTeeth(teeth: readonly Tooth[]): LostTooth[] {
   return teeth.filter(isToothLost).sort((first, second) => {
-    if (first.lostDate === second.lostDate)
+    if (first.lostDate === second.lostDate) {
       return comparePositions(first.position, second.position);
+    }
     return first.lostDate < second.lostDate ? -1 : 1;
   });
 }

@@ -1,4 +1,5 @@
-import type { GiftFields } from '../domain/gift';
+import type { GiftFields } from '@/domain/gift';
+
 import type { Localization } from './localization';
 
 function describeGift(gift: GiftFields, { t, formatter }: Localization): string {

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import { type Age, calculateAge } from '../domain/age';
-import type { CalendarDate, TimeOfDay } from '../domain/calendarDate';
-import { FALLBACK_CURRENCY } from '../domain/currency';
-import type { DeviceLocale } from '../domain/deviceLocale';
-import { getLanguageCode, type Language } from '../domain/language';
-import { formatMoney } from '../domain/money';
-import type { LostTooth } from '../domain/tooth';
+import { type Age, calculateAge } from '@/domain/age';
+import type { CalendarDate, TimeOfDay } from '@/domain/calendarDate';
+import { FALLBACK_CURRENCY } from '@/domain/currency';
+import type { DeviceLocale } from '@/domain/deviceLocale';
+import { getLanguageCode, type Language } from '@/domain/language';
+import { formatMoney } from '@/domain/money';
+import type { LostTooth } from '@/domain/tooth';
 
 type LossDate = Pick<LostTooth, 'lostDate' | 'isLostDateApproximate'>;
 

@@ -1,7 +1,7 @@
+import type { DeviceLocale } from '@/domain/deviceLocale';
+import type { Language } from '@/domain/language';
 import { EMPTY_LOCALE } from '@test/factories/deviceLocales';
 
-import type { DeviceLocale } from '../domain/deviceLocale';
-import type { Language } from '../domain/language';
 import { createLocalization } from './localization';
 
 jest.mock('../locales/sv.json', () => {

@@ -3,8 +3,9 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n as I18n, type TFunction } from 'i18next';
 
-import type { DeviceLocale } from '../domain/deviceLocale';
-import { FALLBACK_LANGUAGE, type Language } from '../domain/language';
+import type { DeviceLocale } from '@/domain/deviceLocale';
+import { FALLBACK_LANGUAGE, type Language } from '@/domain/language';
+
 import { createFormatter, type Formatter } from './formatter';
 import { loadTranslations } from './translations';
 

@@ -2,7 +2,8 @@ import 'intl-pluralrules';
 
 import type { ResourceKey } from 'i18next';
 
-import { type Language, LANGUAGES } from '../domain/language';
+import { type Language, LANGUAGES } from '@/domain/language';
+
 import { loadTranslations } from './translations';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;

@@ -1,6 +1,7 @@
 import type { ResourceKey } from 'i18next';
 
-import type { Language } from '../domain/language';
+import type { Language } from '@/domain/language';
+
 import english from '../locales/en.json';
 
 export type Translations = typeof english;

@@ -1,7 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 
-import { openDatabase, type Database } from '@/db/database';
+import { type Database, openDatabase } from '@/db/database';
 import { getCachedEntitlement } from '@/db/entitlementRepository';
 import { findSettings, insertSettings } from '@/db/settingsRepository';
 import type { DeviceLocale } from '@/domain/deviceLocale';

@@ -1,7 +1,8 @@
 import { processColor } from 'react-native';
 
-import { AVATAR_COLOURS } from '../domain/child';
-import { COLORS, type Colors, NIGHT_COLORS, NIGHT_GRADIENT } from './colors';
+import { AVATAR_COLOURS } from '@/domain/child';
+
+import { type Colors, COLORS, NIGHT_COLORS, NIGHT_GRADIENT } from './colors';
 
 const MIN_CONTRAST = 4.5;
 

@@ -18,8 +18,9 @@ export function createFakePrinter(files: Files) {
     async renderPdf(html, pageSize) {
       renderedDocuments.push({ html, pageSize });
       const uri = `${files.cacheDirectory}Print/${renderedDocuments.length}.pdf`;
-      if (renderDurationMs > 0)
+      if (renderDurationMs > 0) {
         await new Promise((resolve) => setTimeout(resolve, renderDurationMs));
+      }
       await files.writeBytes(uri, Buffer.from(html));
       return uri;
     },

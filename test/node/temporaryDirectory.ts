@@ -12,6 +12,7 @@ export function createTemporaryDirectory(): string {
 }
 
 export function deleteTemporaryDirectories(): void {
-  for (const directory of directories.splice(0))
+  for (const directory of directories.splice(0)) {
     rmSync(directory, { recursive: true, force: true });
+  }
 }

@@ -43,8 +43,9 @@ export function DateField({
 
   function formatValue() {
     if (!value) return t('dates.choose');
-    if (picker === 'month')
+    if (picker === 'month') {
       return formatter.formatLostDate({ lostDate: value, isLostDateApproximate: true });
+    }
     if (value === today) return t('dates.today', { monthDay: formatter.formatMonthDay(value) });
     return formatter.formatDate(value);
   }

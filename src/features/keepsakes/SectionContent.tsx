@@ -41,8 +41,9 @@ export function SectionContent({ section, child, records }: SectionContentProps)
     );
   }
   if (section === 'book') return <BookComposer child={child} records={records} />;
-  if (section !== 'cards' && !isCoverOpen)
+  if (section !== 'cards' && !isCoverOpen) {
     return <PrivacyCover onOpen={() => setIsCoverOpen(true)} />;
+  }
 
   const selection = { child, record, records };
   return (

@@ -68,12 +68,12 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
     }).unwrap();
     playHaptic('success');
     canLeaveRef.current = true;
-    if (isNewLoss)
+    if (isNewLoss) {
       router.replace({
         pathname: '/celebration',
         params: { childId: child.id, toothIds: tooth.id },
       });
-    else closeScreen();
+    } else closeScreen();
   }
 
   function handleUndo() {

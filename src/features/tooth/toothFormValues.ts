@@ -85,8 +85,9 @@ export function listViolations(
   if (!isLostState(values.state)) return violations;
 
   const amount = parseAmount(values.amountText, values.currency, locale);
-  if (values.hasMoney && !amount.isValid)
+  if (values.hasMoney && !amount.isValid) {
     violations.push({ field: 'amountText', code: amount.errorCode });
+  }
   const presentViolation = values.hasPresent && validateGift(toPresent(values));
   if (presentViolation) violations.push({ field: 'presentText', ...presentViolation });
   return violations;

@@ -1,10 +1,8 @@
-// This import must precede Notifee's, which reads the native module.
 import {
   emitBackgroundEvent,
   emitForegroundEvent,
   notifeeNativeModule as nativeModule,
 } from '@test/fakes/notifeeNativeModule';
-
 import {
   AlarmType,
   AndroidImportance,

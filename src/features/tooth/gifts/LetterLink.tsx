@@ -21,8 +21,9 @@ export function LetterLink({ form, record: { tooth, gifts }, isReadOnly }: Lette
   const hasSavedLetter = gifts.some((gift) => gift.letterDocId !== null);
 
   if (!hasLetter || (isReadOnly && !hasSavedLetter)) return null;
-  if (!isLostState(tooth.state))
+  if (!isLostState(tooth.state)) {
     return <IconText icon="mail-outline" text={t('gifts.letterAfterSave')} />;
+  }
   return (
     <Button
       variant="secondary"

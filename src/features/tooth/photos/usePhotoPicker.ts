@@ -60,9 +60,9 @@ export function usePhotoPicker(
   }
 
   function addPhoto(source: ImageSource) {
-    if (canAddPhoto(tier, form.getValues('photos').length))
+    if (canAddPhoto(tier, form.getValues('photos').length)) {
       void addImages(() => pickImages(source, tier.isPlus));
-    else openPaywall('addPhoto', () => addImages(() => pickImages(source, true)));
+    } else openPaywall('addPhoto', () => addImages(() => pickImages(source, true)));
   }
 
   const addPendingImages = useEffectEvent(() => {
