@@ -1,10 +1,7 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 
 import glyphMap from '../../assets/icon-font.json';
+import iconFont from '../../assets/icon-font.ttf';
 
 /** The Ionicons that scripts/generateIconFont.ts lists. */
-export const IconSet = createIconSet(
-  glyphMap,
-  'icon-font',
-  require('../../assets/icon-font.ttf') as number,
-);
+export const IconSet = createIconSet(glyphMap, 'icon-font', iconFont);
