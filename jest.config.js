@@ -23,4 +23,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a cold run transforms the whole app.
   testTimeout: 120_000,
+  // A worker otherwise grows past 2 GB, and then needs longer to exit than Jest waits for it.
+  workerIdleMemoryLimit: '512MB',
 };
