@@ -72,7 +72,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
   };
   let purchases: StorePurchase[] = [];
   let paymentSheetCount = 0;
-  const listeners: (() => void)[] = [];
+  const listeners = new Set<() => void>();
 
   function createPurchase(productId: string, { isTrial }: { isTrial: boolean }): StorePurchase {
     const now = clock.getNow();
@@ -127,7 +127,10 @@ export function createFakeBilling(clock: Clock): FakeBilling {
     },
     acknowledgePurchase: () => Promise.resolve(),
     syncPurchases: () => waitForDuration(options.sheetDurationMs),
-    addListener: (_eventName, listener) => listeners.push(listener),
+    addListener(_eventName, listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
   };
 
   return {

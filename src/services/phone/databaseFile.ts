@@ -6,7 +6,9 @@ import type { DatabaseConnection, DatabaseFile, SqlValue } from '../databaseFile
 export const DATABASE_NAME = 'journal.db';
 
 async function openConnection(): Promise<DatabaseConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+  // A cached connection could belong to an archived file or to a destroyed Android activity.
+  const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true });
+  await database.execAsync('PRAGMA busy_timeout = 5000');
   return {
     async executeQuery(sql, parameters) {
       const statement = await database.prepareAsync(sql);

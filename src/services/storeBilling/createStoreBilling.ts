@@ -35,6 +35,7 @@ function handleSheetError(error: unknown): BillingResult {
 /** Makes every billing decision for both stores; `client` only forwards calls. */
 export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
   let knownPurchases: StorePurchase[] = [];
+  let subscription: { remove(): void } | undefined;
 
   async function queryOffers(): Promise<ProductOffer[]> {
     const { yearly, lifetime } = STORE_PRODUCT_IDS;
@@ -102,7 +103,11 @@ export function createStoreBilling(client: StoreClient, clock: Clock): Billing {
         .catch(handleSheetError),
     restore: () => restorePurchases().catch(handleSheetError),
     getEntitlement: () => queryEntitlement().catch(throwBillingError),
-    subscribe: (onPurchasesUpdated) => client.addListener('onPurchasesUpdated', onPurchasesUpdated),
+    subscribe(onPurchasesUpdated) {
+      // Android can recreate the activity, and with it the subscriber, in the same runtime.
+      subscription?.remove();
+      subscription = client.addListener('onPurchasesUpdated', onPurchasesUpdated);
+    },
     getManagementUrl: (productId) => MANAGEMENT_URLS[client.storeName][productId],
   };
 }
