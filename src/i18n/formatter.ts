@@ -51,8 +51,8 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
     formatMonthDay: createDateFormat(locale, { month: 'long', day: 'numeric' }),
     /** "Jun" */
     formatShortMonth: createDateFormat(locale, { month: 'short' }),
-    /** "8:00 PM" */
-    formatTime: (time: TimeOfDay) => formatTime('2000-01-01', time),
+    /** "8:00 PM". Hermes on Android writes the hour after midnight as 24. */
+    formatTime: (time: TimeOfDay) => formatTime('2000-01-01', time).replace(/^24/, '00'),
     /** "June 15, 2024" or "about June 2024" */
     formatLostDate,
     /** "June 15, 2024 · 6 y 3 m" */
