@@ -4,7 +4,7 @@ import { isSameName, validateBirthDate, validateName } from './child';
 
 describe('validateName', () => {
   it('requires more than spaces', () => {
-    expect(validateName('  ')).toEqual({ code: 'nameRequired' });
+    expect(validateName(' \u200B ')).toEqual({ code: 'nameRequired' });
   });
 
   it.each(['a', 'e\u0301', '🦷'])('accepts "%s" 40 times', (character) => {

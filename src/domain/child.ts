@@ -34,8 +34,11 @@ export function findActiveChild(
   return children.find((child) => child.id === activeChildId) ?? children[0];
 }
 
+/** Pasted text can hold zero-width spaces and direction marks. Joiners stay: some scripts need them. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E]/g;
+
 export function normalizeName(name: string): string {
-  return name.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return name.normalize('NFC').replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/\s+/g, ' ').trim();
 }
 
 export function validateName(name: string): ErrorDetails | null {

@@ -18,6 +18,8 @@ describe('parseAmount', () => {
     ['19.99', 'USD', 'en-US', 1999],
     ['.5', 'USD', 'en-US', 50],
     ['$.50', 'USD', 'en-US', 50],
+    ['USD .50', 'USD', 'en-US', 50],
+    ['kr. 50', 'DKK', 'da-DK', 5000],
     ['2.', 'USD', 'en-US', 200],
     ['  €2.00 ', 'EUR', 'en-IE', 200],
     ['2,00\u00a0€', 'EUR', 'de-DE', 200],
@@ -53,8 +55,8 @@ describe('parseAmount', () => {
     ['2.5', 'JPY', 'amountTooPrecise'],
     ['99999999999999999999', 'EUR', 'amountTooLarge'],
     ['$2', 'EUR', 'amountCurrencyMismatch'],
-    ['50c', 'USD', 'amountCurrencyMismatch'],
-    ['50p', 'GBP', 'amountCurrencyMismatch'],
+    ['2 USD', 'EUR', 'amountCurrencyMismatch'],
+    ['50p', 'GBP', 'amountInvalid'],
   ])('rejects "%s" in %s with %s', (text, currency, errorCode) => {
     expect(parseAmount(text, currency, 'en-US')).toEqual({ isValid: false, errorCode });
   });

@@ -18,17 +18,21 @@ const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([.,])(\d{2,3}\1)*\d{3}$/;
  * the symbol or code of `currency`. `locale` decides only whether "1,000" is a grouped integer.
  */
 export function parseAmount(text: string, currency: string, locale: string): AmountResult {
-  const compactText = removeSpacing(text).replace(WHOLE_AMOUNT_SUFFIX_PATTERN, '$1');
-  if (compactText === '') return { isValid: false, errorCode: 'amountRequired' };
-
   // The period of an abbreviation such as "kr." is no decimal separator.
-  const match = AMOUNT_PATTERN.exec(compactText.replace(/([a-z])\./gi, '$1'));
+  const compactText = removeSpacing(text.replace(/([a-z])\./g, '$1')).replace(
+    WHOLE_AMOUNT_SUFFIX_PATTERN,
+    '$1',
+  );
+  if (compactText === '') return { isValid: false, errorCode: 'amountRequired' };
+  // The period of an abbreviation such as "kr." is no decimal separator.
+  const match = AMOUNT_PATTERN.exec(compactText);
   if (!match) return { isValid: false, errorCode: 'amountInvalid' };
   if (MINUS_SIGN_PATTERN.test(compactText)) return { isValid: false, errorCode: 'amountNegative' };
 
   const [, prefix = '', numberText = '', suffix = ''] = match;
   if (![prefix, suffix].every((symbol) => isCurrencySymbol(symbol, currency, locale))) {
-    return { isValid: false, errorCode: 'amountCurrencyMismatch' };
+    const isWord = /[a-z]/.test(prefix + suffix);
+    return { isValid: false, errorCode: isWord ? 'amountInvalid' : 'amountCurrencyMismatch' };
   }
   return parseNumber(numberText, getMinorDigitCount(currency), locale);
 }
