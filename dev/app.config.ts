@@ -1,7 +1,7 @@
 import { type ExpoConfig, getConfig } from 'expo/config';
 import { dirname } from 'node:path';
 
-const { name, slug, version, scheme, orientation, userInterfaceStyle } = getConfig(
+const { name, slug, version, scheme, orientation, userInterfaceStyle, ios, android } = getConfig(
   dirname(__dirname),
   { skipPlugins: true },
 ).exp;
@@ -16,6 +16,9 @@ const config: ExpoConfig = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
+  // The dev server opens the development build by these ids.
+  ios: { bundleIdentifier: ios?.bundleIdentifier },
+  android: { package: android?.package },
   web: { bundler: 'metro', output: 'single' },
 };
 

@@ -6,7 +6,7 @@ import type { StoreContext } from '@/store/storeContext';
 
 declare global {
   /** Shows the open screen in `language` without saving it. For the console and the layout tests. */
-  function previewLanguage(language: Language): void;
+  var previewLanguage: ((language: Language) => void) | undefined;
 }
 
 export function useLanguagePreview({ dispatch, getState }: StoreContext): void {

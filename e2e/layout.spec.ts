@@ -19,7 +19,7 @@ test.use({
 
 async function showLanguage(page: Page, language: Language): Promise<void> {
   await page.evaluate(async (nextLanguage) => {
-    globalThis.previewLanguage(nextLanguage);
+    globalThis.previewLanguage?.(nextLanguage);
     await new Promise(requestAnimationFrame);
   }, language);
 }

@@ -1,4 +1,5 @@
 import { act, cleanupAsync } from '@testing-library/react-native';
+import type { URLListener } from 'expo-linking';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 import { AppState, type AppStateStatus, BackHandler } from 'react-native';
@@ -9,6 +10,7 @@ import type { Services } from '@/services/services';
 import { createTestDevice, type DeviceOptions, type TestDevice } from './testDevice';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
+const linkListeners = new Set<URLListener>();
 const backListeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener) {
@@ -39,6 +41,10 @@ export async function launchApp(services: Services, initialUrl = '/'): Promise<v
   jest
     .spyOn(BackHandler, 'addEventListener')
     .mockImplementation((_type, listener) => addListener(backListeners, listener));
+  jest.requireMock<{ addEventListener: unknown }>('expo-linking').addEventListener = (
+    _type: string,
+    listener: URLListener,
+  ) => addListener(linkListeners, listener);
 
   renderRouter('src/app', {
     initialUrl,
@@ -59,15 +65,29 @@ export async function renderApp({
   return device;
 }
 
+async function changeAppState(state: AppStateStatus): Promise<void> {
+  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+  await waitForIdle();
+}
+
+export function sendToBackground(): Promise<void> {
+  return changeAppState('background');
+}
+
 /** Brings the app back to the foreground, at the local time `now` if it is given. */
 export async function returnToForeground(now?: string): Promise<void> {
   if (now) jest.setSystemTime(new Date(now));
-  await act(async () => appStateListeners.forEach((listener) => listener('active')));
-  await waitForIdle();
+  await changeAppState('active');
 }
 
 export async function pressBackButton(): Promise<void> {
   const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
   await act(async () => [...backListeners].reverse().some((listener) => listener(event)));
+  await waitForIdle();
+}
+
+/** Delivers `url` to the running app. */
+export async function openLink(url: string): Promise<void> {
+  await act(async () => linkListeners.forEach((listener) => listener({ url })));
   await waitForIdle();
 }

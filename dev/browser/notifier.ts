@@ -2,7 +2,13 @@ import { systemClock } from '@/services/clock';
 
 import { createFakeNotifier, type FakeNotifier } from '../../test/notifier.fake';
 
-/** Keeps the notifications in memory and displays none. A reload schedules them again. */
+/**
+ * Keeps the notifications in memory and displays none. A reload schedules them again. Opening the
+ * preview with `?notifications=denied` refuses the permission.
+ */
 export function createBrowserNotifier(): FakeNotifier {
-  return createFakeNotifier(systemClock);
+  const notifier = createFakeNotifier(systemClock);
+  if (new URLSearchParams(location.search).has('notifications', 'denied'))
+    notifier.setPromptResult('denied');
+  return notifier;
 }

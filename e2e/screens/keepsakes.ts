@@ -73,6 +73,7 @@ export const showEmptyKeepsakes: ScreenScenario = async (app, captureScreen) => 
   await app.selectOption(/^Noah/);
   for (const section of ['letters', 'certificates', 'book', 'cards'] as const) {
     await openSection(app, section);
+    if (section === 'letters') await app.pressButton(app.t('keepsakes.cover.open'));
     await captureScreen(`keepsakes-empty-${section}`);
   }
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { isErrorDetails } from '@/domain/errors';
 import { useTheme } from '@/theme/ThemeProvider';
 
 import { EmptyState } from './EmptyState';
@@ -28,6 +29,7 @@ export function QueryStatus({ query }: Pick<QueryBoundaryProps<unknown>, 'query'
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
+  const isMissing = isErrorDetails(query.error) && query.error.code === 'recordNotFound';
 
   if (!query.error) {
     return (
@@ -41,7 +43,7 @@ export function QueryStatus({ query }: Pick<QueryBoundaryProps<unknown>, 'query'
   }
   return (
     <EmptyState title={t('problems.loadTitle')} message={getErrorMessage(query.error)}>
-      <Button label={t('common.retry')} onPress={query.refetch} />
+      {!isMissing && <Button label={t('common.retry')} onPress={query.refetch} />}
     </EmptyState>
   );
 }

@@ -1,4 +1,5 @@
 import { type CalendarDate, countDaysBetween } from './calendarDate';
+import { getNightDate } from './reminder';
 import { isToothLost, type Tooth } from './tooth';
 import { TYPICAL_AGES } from './typicalAges';
 
@@ -11,10 +12,8 @@ export type ChartHint =
 
 /** Returns the hint of the highest priority that applies to a child's `teeth`. */
 export function getChartHint(teeth: readonly Tooth[], today: CalendarDate): ChartHint {
-  const toothLostToday = teeth.find(
-    (tooth) => tooth.lostDate === today && !tooth.isLostDateApproximate,
-  );
-  if (toothLostToday) return { type: 'toothNight', tooth: toothLostToday };
+  const tonightTooth = teeth.find((tooth) => getToothNightDate(tooth) === today);
+  if (tonightTooth) return { type: 'toothNight', tooth: tonightTooth };
 
   const looseTeeth = teeth
     .filter((tooth) => tooth.state === 'loose')
@@ -33,6 +32,12 @@ export function getChartHint(teeth: readonly Tooth[], today: CalendarDate): Char
   if (!tooth) return { type: 'complete' };
   const pairedTooth = laterTeeth.find((laterTooth) => compareTypicalAges(tooth, laterTooth) === 0);
   return { type: 'next', tooth, pairedTooth };
+}
+
+/** Choosing the reminder for tomorrow night moves the tooth night too. */
+function getToothNightDate(tooth: Tooth): CalendarDate | null {
+  if (tooth.reminderOverrideAt) return getNightDate(new Date(tooth.reminderOverrideAt));
+  return tooth.isLostDateApproximate ? null : tooth.lostDate;
 }
 
 /** Of two teeth with the same age of loss, the one whose successor comes earlier goes first. */

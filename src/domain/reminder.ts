@@ -1,6 +1,6 @@
 import { subHours } from 'date-fns/subHours';
 
-import { type Timestamp, toCalendarDate, toLocalInstant } from './calendarDate';
+import { type CalendarDate, type Timestamp, toCalendarDate, toLocalInstant } from './calendarDate';
 import type { Settings } from './settings';
 import type { Tooth, ToothFields } from './tooth';
 import { comparePositions } from './toothPositions';
@@ -37,6 +37,11 @@ type ReminderSettings = Pick<Settings, 'reminderEnabled' | 'reminderTime'>;
 /** A reminder before this hour belongs to the previous day's night. */
 const NIGHT_END_HOUR = 6;
 
+/** Returns the date on which the night that contains `instant` begins. */
+export function getNightDate(instant: Date): CalendarDate {
+  return toCalendarDate(subHours(instant, NIGHT_END_HOUR));
+}
+
 /** Returns when the tooth's reminder is due, which may be in the past, or null if it has none. */
 export function getReminderInstant(
   tooth: Pick<ToothFields, 'lostDate' | 'isLostDateApproximate' | 'reminderOverrideAt'>,
@@ -62,7 +67,7 @@ export function planNotifications(
   for (const { tooth, childName } of sortedCandidates) {
     const instant = getReminderInstant(tooth, settings);
     if (!instant) continue;
-    const nightKey = `${tooth.childId}/${toCalendarDate(subHours(instant, NIGHT_END_HOUR))}`;
+    const nightKey = `${tooth.childId}/${getNightDate(instant)}`;
     const previous = notificationsByNight.get(nightKey);
     const current = { childName, fireAt: instant.toISOString(), toothId: tooth.id };
     const latest = previous && previous.fireAt >= current.fireAt ? previous : current;

@@ -58,4 +58,4 @@ export const draftApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetInterruptedDraftQuery } = draftApi;
+export const { useGetInterruptedDraftQuery, useCreateDraftPhotoMutation } = draftApi;

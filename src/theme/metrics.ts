@@ -1,4 +1,4 @@
-export const SPACING = { xs: 6, sm: 10, md: 14, lg: 18, xl: 24, gutter: 16 };
+export const SPACING = { xs: 6, sm: 10, md: 14, lg: 18, xl: 24, xxl: 32, gutter: 16 };
 
 export const RADIUS = { small: 12, control: 16, card: 22, sheet: 28, pill: 999 };
 

@@ -1,13 +1,29 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform, type Role } from 'react-native';
 
+import { getPlatformRole } from '@/components/ui/platformRole';
+
 import { DATE_PICKER_LABEL } from '../fakes/datePicker.fake';
 import { waitForIdle } from '../renderApp';
 
 type Name = string | RegExp;
 
+export function getControl(role: Role, name: Name) {
+  return screen.getByRole(getPlatformRole(role), { name });
+}
+
+export function queryControl(role: Role, name: Name) {
+  return screen.queryByRole(getPlatformRole(role), { name });
+}
+
+/** A radio button is checked on Android and selected on iOS. */
+export function isOptionSelected(name: Name): boolean {
+  const state = Platform.OS === 'ios' ? { selected: true } : { checked: true };
+  return screen.queryByRole(getPlatformRole('radio'), { name, ...state }) !== null;
+}
+
 export async function pressControl(role: Role, name: Name): Promise<void> {
-  await userEvent.press(screen.getByRole(role, { name }));
+  await userEvent.press(getControl(role, name));
   await waitForIdle();
 }
 

@@ -1,3 +1,4 @@
+import { advanceTime } from '../renderApp';
 import { pickDate, pressButton, selectOption } from './controlActions';
 
 /** Taps a tooth on a mouth diagram. */
@@ -5,8 +6,9 @@ export function openTooth(toothName: string): Promise<void> {
   return pressButton(new RegExp(`^${toothName}, [^,]+, `));
 }
 
-export function closeCelebration(): Promise<void> {
-  return pressButton('Tap anywhere to close');
+export async function closeCelebration(): Promise<void> {
+  await advanceTime(1000);
+  await pressButton('Tap anywhere to close');
 }
 
 /** Starts and ends on the Chart. The default `lostDate` is today. */

@@ -80,3 +80,20 @@ it('returns from a replay to the tooth', async () => {
 
   expect(screen.getByRole('heading', { name: INCISOR })).toBeOnTheScreen();
 });
+
+it('ignores the second tap of a double tap on Save', async () => {
+  await celebrateLoss(1);
+
+  await pressButton('Tap anywhere to close');
+
+  expect(screen.getByText('Hooray, Mila!')).toBeOnTheScreen();
+});
+
+it('does not call an earlier age the child’s age', async () => {
+  await renderApp({ children: [createChildWithIncisor({ lostDate: '2024-01-01' })] });
+  await openTooth(INCISOR);
+
+  await pressButton('Celebrate again');
+
+  expect(screen.getByText('your age then')).toBeOnTheScreen();
+});

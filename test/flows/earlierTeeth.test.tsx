@@ -1,11 +1,13 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
-import { renderApp, waitForIdle } from '@test/renderApp';
+import { getPlatformRole } from '@/components/ui/platformRole';
+import { getSettings } from '@/db/settingsRepository';
+import { pressBackButton, renderApp, waitForIdle } from '@test/renderApp';
 
 import { confirmPickerValue, openTab, pressButton, selectOption } from '../actions/controlActions';
 import { closeCelebration, openTooth } from '../actions/toothActions';
-import { readToothRecord } from '../databaseQueries';
+import { readDatabase, readToothRecord } from '../databaseQueries';
 import { createChildWithIncisor, INCISOR } from '../factories/seeds';
 
 const CANINE = 'Upper left canine';
@@ -20,7 +22,9 @@ async function selectTeeth(toothNames: string[]) {
 }
 
 async function pressInCard(toothName: string, role: Role, name: string) {
-  await userEvent.press(within(screen.getByLabelText(toothName)).getByRole(role, { name }));
+  await userEvent.press(
+    within(screen.getByLabelText(toothName)).getByRole(getPlatformRole(role), { name }),
+  );
   await waitForIdle();
 }
 
@@ -130,4 +134,39 @@ it('does not offer a tooth that is already recorded', async () => {
   await pressButton('Add earlier teeth');
 
   expect(screen.getByRole('button', { name: `${INCISOR}, O, Lost` })).toBeDisabled();
+});
+
+it('asks before the picked teeth are discarded', async () => {
+  await selectTeeth([INCISOR]);
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('returns from the dates to the teeth on Android’s Back', async () => {
+  await selectTeeth([INCISOR]);
+
+  await pressBackButton();
+
+  expect(screen.getByText('1 tooth picked')).toBeOnTheScreen();
+});
+
+it('requests no notification permission during the celebration', async () => {
+  const { notifier } = await selectTeeth([INCISOR]);
+  await pickDay(INCISOR, '2024-06-15');
+
+  await pressButton('Save and celebrate');
+
+  expect(notifier.getPermissionRequestCount()).toBe(0);
+});
+
+it('counts the teeth towards the export suggestion', async () => {
+  const device = await selectTeeth([INCISOR, CANINE]);
+  await pickDay(INCISOR, '2024-01-05');
+  await pickDay(CANINE, '2024-05-05');
+
+  await pressButton('Save and celebrate');
+
+  expect(await readDatabase(device, getSettings)).toMatchObject({ unexportedLossCount: 2 });
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, selectOption } from '../actions/controlActions';
-import { getPreview, renderKeepsakes } from '../actions/keepsakeActions';
-import { CHILD_WITH_THREE_TEETH, createChildWithIncisor, INCISOR } from '../factories/seeds';
-import { renderApp, returnToForeground } from '../renderApp';
+import { getControl, openTab, pressButton, selectOption } from '../actions/controlActions';
+import { getPreview, getRenderedPageTexts, renderKeepsakes } from '../actions/keepsakeActions';
+import { CHILD_WITH_THREE_TEETH, createChildWithIncisor, INCISOR, MILA } from '../factories/seeds';
+import { renderApp, returnToForeground, sendToBackground } from '../renderApp';
 
 const children = [createChildWithIncisor()];
 
@@ -13,13 +13,13 @@ describe('sections', () => {
 
     await openTab('Keepsakes');
 
-    expect(screen.getByRole('tab', { name: 'Cards' })).toBeSelected();
+    expect(getControl('tab', 'Cards')).toBeSelected();
   });
 
   it('opens on the section that a link names', async () => {
     await renderApp({ children, initialUrl: '/keepsakes?section=book' });
 
-    expect(screen.getByRole('tab', { name: 'Book' })).toBeSelected();
+    expect(getControl('tab', 'Book')).toBeSelected();
   });
 
   it.each([
@@ -27,13 +27,14 @@ describe('sections', () => {
     ['Certificates', 'No certificates yet'],
     ['Book', 'A book waiting to begin'],
     ['Cards', 'No gap to show off yet'],
-  ])('shows an empty state under %s while no tooth is lost', async (section, expectedTitle) => {
-    await renderApp({ initialUrl: '/keepsakes' });
+  ] as const)(
+    'shows an empty state under %s while no tooth is lost',
+    async (section, expectedTitle) => {
+      await renderKeepsakes(section, { children: [MILA] });
 
-    await openTab(section);
-
-    expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
-  });
+      expect(screen.getByRole('heading', { name: expectedTitle })).toBeVisible();
+    },
+  );
 });
 
 describe('the privacy cover', () => {
@@ -56,10 +57,26 @@ describe('the privacy cover', () => {
     expect(screen.getByRole('heading', { name: 'For grown-ups' })).toBeVisible();
   });
 
-  it('is closed the next morning', async () => {
+  it('hides the empty state of Letters too', async () => {
+    await renderApp({ initialUrl: '/keepsakes?section=letters' });
+
+    expect(screen.getByRole('heading', { name: 'For grown-ups' })).toBeVisible();
+  });
+
+  it('stays open during a minute in the background, as for a purchase', async () => {
     await renderKeepsakes('Letters', { now: '2024-06-15T21:30' });
 
-    await returnToForeground('2024-06-16T07:00');
+    await sendToBackground();
+    await returnToForeground('2024-06-15T21:31');
+
+    expect(screen.getByRole('button', { name: 'Print' })).toBeVisible();
+  });
+
+  it('closes after ten minutes in the background', async () => {
+    await renderKeepsakes('Letters', { now: '2024-06-15T21:30' });
+
+    await sendToBackground();
+    await returnToForeground('2024-06-15T21:40');
 
     expect(screen.getByRole('heading', { name: 'For grown-ups' })).toBeVisible();
   });
@@ -98,4 +115,27 @@ describe('certificates', () => {
 
     expect(screen.getByText(/^17 teeth to go/)).toBeVisible();
   });
+});
+
+describe('an approximate date', () => {
+  const options = {
+    children: [createChildWithIncisor({ lostDate: '2024-05-15', isLostDateApproximate: true })],
+  };
+
+  it('stays approximate on a card', async () => {
+    await renderKeepsakes('Cards', options);
+
+    expect(screen.getByText('about May 2024 · 6 y 2 m')).toBeVisible();
+  });
+
+  it.each(['Certificates', 'Book'] as const)(
+    'stays approximate in print under %s',
+    async (section) => {
+      const device = await renderKeepsakes(section, options);
+
+      await pressButton('Print');
+
+      expect(getRenderedPageTexts(device).at(-1)).toContain('about May 2024');
+    },
+  );
 });

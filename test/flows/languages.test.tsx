@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { LANGUAGES } from '@/domain/language';
 import { createLocalization } from '@/i18n/localization';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 
 import { pressButton, selectOption } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
@@ -29,6 +29,7 @@ it.each(LANGUAGES)('records a tooth by roles and labels alone in %s', async (lan
   await openTooth(t('teeth.names.lowerLeftCentralIncisor').normalize('NFKC'));
   await selectOption(t('teeth.states.lost'));
   await pressButton(t('tooth.saveAndCelebrate'));
+  await advanceTime(1000);
   await pressButton(t('celebration.close'));
 
   expect(

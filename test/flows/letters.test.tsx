@@ -2,7 +2,13 @@ import { act, screen } from '@testing-library/react-native';
 
 import { updateSettings } from '@/db/settingsRepository';
 
-import { enterText, pressButton, pressControl, selectOption } from '../actions/controlActions';
+import {
+  enterText,
+  isOptionSelected,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../actions/controlActions';
 import { getPreview, renderKeepsakes, saveLetterText } from '../actions/keepsakeActions';
 import { closePaywall, purchasePlus } from '../actions/paywallActions';
 import { openTooth } from '../actions/toothActions';
@@ -149,7 +155,7 @@ describe('reopening', () => {
 
     await relaunchOnLetter(device);
 
-    expect(screen.getByRole('radio', { name: 'Sorry I’m late' })).toBeChecked();
+    expect(isOptionSelected('Sorry I’m late')).toBe(true);
   });
 
   it('keeps the language and character that the letter was written with', async () => {

@@ -63,10 +63,15 @@ it('shows the sibling’s Chart after a move to that child', async () => {
   expect(screen.getByRole('button', { name: `${INCISOR}, O, Lost` })).toBeOnTheScreen();
 });
 
-it('does not offer a tooth that has a record', async () => {
+it('refuses a tooth that has a record', async () => {
   await openMoveScreen();
 
-  expect(screen.getByRole('button', { name: /^Upper left canine/ })).toBeDisabled();
+  await openTooth('Upper left canine');
+
+  expect(
+    screen.getByText('That tooth already has a record. Choose another one.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Move here' })).toBeDisabled();
 });
 
 it('refuses a sibling who was born after the dates', async () => {

@@ -75,3 +75,31 @@ it('stays on the Chart when the tooth has been deleted', async () => {
 
   expect(getChildSwitcher()).toHaveTextContent(/Mila/);
 });
+
+it('returns to the tooth’s form when it is open beneath another screen', async () => {
+  const device = await renderApp(OPTIONS);
+  await pressNotification(device);
+  await pressButton('Share a card');
+
+  await pressNotification(device);
+  await pressButton('Close');
+
+  expect(getChildSwitcher()).toHaveTextContent(/Noah/);
+});
+
+it('keeps the earlier teeth that are being picked for a sibling', async () => {
+  const device = await renderApp(OPTIONS);
+  await pressButton('Add earlier teeth');
+  await openTooth('Upper right canine');
+
+  await pressNotification(device);
+  await pressButton('Close');
+
+  expect(screen.getByText('1 tooth picked')).toBeOnTheScreen();
+});
+
+it('names the child on the tooth', async () => {
+  await pressNotification(await renderApp(OPTIONS));
+
+  expect(screen.getByText('Noah')).toBeOnTheScreen();
+});

@@ -71,3 +71,11 @@ it.each(['America/Bogota', 'Pacific/Auckland', 'Pacific/Honolulu'])(
     expect(screen.getByText('March 10, 2018')).toBeOnTheScreen();
   },
 );
+
+it('asks before Back discards what was typed', async () => {
+  await fillFirstChildForm();
+
+  await pressButton('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -5,7 +5,13 @@ import { advanceTime, launchApp, renderApp, waitForIdle } from '@test/renderApp'
 import { createTestDevice } from '@test/testDevice';
 
 import type { FakeBillingOptions } from '../../dev/billing.fake';
-import { doublePressButton, pressButton, selectOption } from '../actions/controlActions';
+import {
+  doublePressButton,
+  isOptionSelected,
+  pressButton,
+  queryControl,
+  selectOption,
+} from '../actions/controlActions';
 
 async function renderPaywall(options: Partial<FakeBillingOptions> = {}) {
   const device = await createTestDevice();
@@ -22,10 +28,8 @@ describe('the offer', () => {
   it('has both products at the store’s prices, with Yearly selected', async () => {
     await renderPaywall();
 
-    expect(
-      screen.getByRole('radio', { name: /^Yearly, \$9\.99 \/ year, 7 days free/ }),
-    ).toBeChecked();
-    expect(screen.getByRole('radio', { name: /^Lifetime, \$24\.99/ })).not.toBeChecked();
+    expect(isOptionSelected(/^Yearly, \$9\.99 \/ year, 7 days free/)).toBe(true);
+    expect(isOptionSelected(/^Lifetime, \$24\.99/)).toBe(false);
   });
 
   it('has no trial for an account that is not eligible', async () => {
@@ -173,7 +177,7 @@ describe('a purchase', () => {
     await pressButton('Start free trial');
 
     expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
-    expect(screen.queryByRole('radio')).toBeNull();
+    expect(queryControl('radio', /^(Yearly|Lifetime), /)).toBeNull();
   });
 
   it('succeeds without a further tap when it is approved', async () => {

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { renderApp, returnToForeground, waitForIdle } from '@test/renderApp';
 import type { DeviceOptions } from '@test/testDevice';
 
-import { pressButton } from '../actions/controlActions';
+import { getControl, pressButton } from '../actions/controlActions';
 import { closePaywall, purchasePlus } from '../actions/paywallActions';
 
 function renderSettings(plan: DeviceOptions['plan']) {
@@ -71,7 +71,7 @@ describe('switching from Yearly to Lifetime', () => {
 
     await pressButton('Switch to Lifetime');
 
-    expect(screen.getByRole('radio')).toHaveAccessibleName(/^Lifetime/);
+    expect(getControl('radio', /^(Yearly|Lifetime), /)).toHaveAccessibleName(/^Lifetime/);
   });
 
   it('says after the purchase that Yearly still renews', async () => {

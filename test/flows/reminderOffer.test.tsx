@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp, returnToForeground } from '@test/renderApp';
 
-import { pickDate, pressButton, selectOption } from '../actions/controlActions';
+import { pickDate, pressButton, queryControl, selectOption } from '../actions/controlActions';
 import { closeCelebration, openTooth, recordLostTooth } from '../actions/toothActions';
 import { INCISOR } from '../factories/seeds';
 
@@ -23,7 +23,7 @@ it('makes no offer before the reminder time', async () => {
   await openGiftSectionAt('2024-06-15T15:00');
 
   expect(screen.getByText(/Reminder today at 8:00/)).toBeOnTheScreen();
-  expect(screen.queryByRole('radio', { name: 'In an hour' })).toBeNull();
+  expect(queryControl('radio', 'In an hour')).toBeNull();
 });
 
 describe('for a loss recorded at 21:30', () => {

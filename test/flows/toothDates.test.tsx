@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp, returnToForeground } from '@test/renderApp';
 
-import { pickDate, pressButton, pressControl, selectOption } from '../actions/controlActions';
+import {
+  getControl,
+  pickDate,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '../actions/controlActions';
 import { openTooth, recordLostTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
 import { createChildWithIncisor, INCISOR } from '../factories/seeds';
@@ -89,7 +95,7 @@ it('offers Adult only after a saved loss', async () => {
 
   await openTooth(INCISOR);
 
-  expect(screen.getByRole('radio', { name: 'Adult' })).toBeDisabled();
+  expect(getControl('radio', 'Adult')).toBeDisabled();
 });
 
 it('saves an adult tooth that showed before the loss', async () => {

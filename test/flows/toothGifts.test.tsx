@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
+import { renderApp, sendToBackground } from '@test/renderApp';
 import type { DeviceOptions } from '@test/testDevice';
 
 import type { ToothSeed } from '../../dev/seedChildren';
@@ -109,4 +109,12 @@ it('says what a sibling got for the same nth tooth', async () => {
   });
 
   expect(screen.getByText('Noah’s 2nd tooth: €3.00')).toBeOnTheScreen();
+});
+
+it('closes the section when the app goes to the background', async () => {
+  await openGiftSection();
+
+  await sendToBackground();
+
+  expect(screen.getByRole('button', { name: 'For grown-ups' })).toBeCollapsed();
 });

@@ -3,10 +3,10 @@ import { Image } from 'expo-image';
 import { renameSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { launchApp, pressBackButton, renderApp } from '@test/renderApp';
+import { launchApp, pressBackButton, renderApp, sendToBackground } from '@test/renderApp';
 import { createTestServices } from '@test/testDevice';
 
-import { enterText, pressButton, selectOption } from '../actions/controlActions';
+import { enterText, isOptionSelected, pressButton, selectOption } from '../actions/controlActions';
 import { openTooth } from '../actions/toothActions';
 import { readToothRecord } from '../databaseQueries';
 import { createChildWithIncisor, INCISOR } from '../factories/seeds';
@@ -122,6 +122,7 @@ describe('when Android destroys the app while the camera is open', () => {
     await pressButton('Choose photo');
     device.imagePicker.pickImages.mockReturnValueOnce(new Promise(() => undefined));
     await pressButton('Take photo');
+    await sendToBackground();
     device.imagePicker.getPendingImageUris.mockResolvedValueOnce([
       await createImageFile(device.files),
     ]);
@@ -151,6 +152,15 @@ describe('when Android destroys the app while the camera is open', () => {
 
     await openTooth(INCISOR);
 
-    expect(screen.getByRole('radio', { name: 'Baby tooth' })).toBeChecked();
+    expect(isOptionSelected('Baby tooth')).toBe(true);
   });
+});
+
+it('saves a new photo before it opens the share card', async () => {
+  await openToothWithPhotos(0);
+  await pressButton('Choose photo');
+
+  await pressButton('Share a card');
+
+  expect(screen.getByTestId('card-photo')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 
-import { launchApp, pressBackButton, renderApp } from '@test/renderApp';
+import { launchApp, pressBackButton, renderApp, sendToBackground } from '@test/renderApp';
 
 import { doublePressButton, enterText, pressButton, selectOption } from '../actions/controlActions';
 import { closeCelebration, openTooth } from '../actions/toothActions';
@@ -114,6 +114,27 @@ describe('leaving the form', () => {
     await selectOption('Baby tooth');
 
     await pressButton('Close');
+
+    expect(screen.getByText('0 lost, 20 to go')).toBeOnTheScreen();
+  });
+});
+
+describe('when the system destroys the app in the background', () => {
+  it('reopens an unsaved story', async () => {
+    const device = await startLossWithStory();
+
+    await sendToBackground();
+    await launchApp(device);
+
+    expect(screen.getByLabelText('How it came out')).toHaveDisplayValue('An apple');
+  });
+
+  it('does not reopen an unchanged tooth', async () => {
+    const device = await renderApp();
+    await openTooth(INCISOR);
+
+    await sendToBackground();
+    await launchApp(device);
 
     expect(screen.getByText('0 lost, 20 to go')).toBeOnTheScreen();
   });

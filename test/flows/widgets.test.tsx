@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { openTab, pressButton } from '../actions/controlActions';
-import { MILA } from '../factories/seeds';
-import { launchApp, renderApp } from '../renderApp';
+import { getControl, openTab, pressButton, selectOption } from '../actions/controlActions';
+import { openTooth } from '../actions/toothActions';
+import { INCISOR, MILA } from '../factories/seeds';
+import { launchApp, openLink, renderApp } from '../renderApp';
 import type { DeviceOptions } from '../testDevice';
 
 const isAndroid = Platform.OS === 'android';
@@ -16,7 +17,7 @@ async function launchFromWidget(options: DeviceOptions): Promise<void> {
 async function openHomeScreenGuide(options: DeviceOptions) {
   const device = await renderApp(options);
   await openTab('Settings');
-  await pressButton('Home Screen widget');
+  await pressButton(isAndroid ? 'Home screen widget' : 'Home Screen widget');
   return device;
 }
 
@@ -24,7 +25,7 @@ describe('a tap on the widget', () => {
   it('opens the Chart with Plus', async () => {
     await launchFromWidget({ plan: 'lifetime' });
 
-    expect(screen.getByRole('tab', { name: 'Chart', selected: true })).toBeOnTheScreen();
+    expect(getControl('tab', 'Chart')).toBeSelected();
   });
 
   it('opens the Paywall without Plus', async () => {
@@ -38,7 +39,7 @@ describe('a tap on the widget', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByRole('tab', { name: 'Chart', selected: true })).toBeOnTheScreen();
+    expect(getControl('tab', 'Chart')).toBeSelected();
   });
 });
 
@@ -92,4 +93,24 @@ describe('the guide in Settings', () => {
       expect(screen.getByRole('alert', { name: /Follow the steps above/ })).toBeOnTheScreen();
     });
   }
+});
+
+it('asks before a tap on the widget closes a changed form', async () => {
+  const { widgets } = await renderApp({ plan: 'lifetime' });
+  await openTooth(INCISOR);
+  await selectOption('Lost');
+
+  await openLink(widgets.getDisplayedState()?.content.url ?? '');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('shows an approximate date as approximate', async () => {
+  const teeth = {
+    lowerLeftCentralIncisor: { lostDate: '2024-05-15', isLostDateApproximate: true },
+  };
+
+  const { widgets } = await renderApp({ plan: 'lifetime', children: [{ ...MILA, teeth }] });
+
+  expect(JSON.stringify(widgets.getDisplayedState())).toContain('Latest: about May 2024');
 });

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { addYearsToDate } from '@/domain/calendarDate';
-import { normalizeName } from '@/domain/child';
+import { normalizeName, validateBirthDate, validateName } from '@/domain/child';
+import type { ErrorDetails } from '@/domain/errors';
+import type { Tooth } from '@/domain/tooth';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 
@@ -13,6 +15,7 @@ import { Mascot } from '../Mascot';
 import { GradientCard } from '../ui/GradientCard';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { useErrorMessage } from '../useErrorMessage';
 import { ColourField } from './ColourField';
 import type { ChildFormState } from './useChildForm';
 import { useFormatAgeToday } from './useFormatAgeToday';
@@ -21,16 +24,32 @@ import { useFormatAgeToday } from './useFormatAgeToday';
 const INITIAL_AGE_YEARS = 6;
 const MAX_AGE_YEARS = 50;
 
+interface ChildFormProps {
+  form: ChildFormState;
+  /** The teeth of an existing child, whose dates limit the birth date. */
+  teeth?: readonly Tooth[];
+}
+
 /** A child's name, birthday and colour, under a live preview. */
-export function ChildForm({ form: { control } }: { form: ChildFormState }) {
+export function ChildForm({ form: { control }, teeth = [] }: ChildFormProps) {
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
+  const getErrorMessage = useErrorMessage();
+
+  const createRules = (validateValue: (value: string) => ErrorDetails | null) => ({
+    validate(value: string) {
+      const violation = validateValue(value);
+      return violation ? getErrorMessage(violation) : true;
+    },
+  });
+
   return (
     <>
       <ChildPreview control={control} />
       <Controller
         control={control}
         name="name"
+        rules={createRules(validateName)}
         render={({ field, fieldState }) => (
           <TextField
             label={t('childForm.name')}
@@ -47,6 +66,9 @@ export function ChildForm({ form: { control } }: { form: ChildFormState }) {
       <Controller
         control={control}
         name="birthDate"
+        rules={createRules((date) =>
+          date ? validateBirthDate(date, today, teeth) : { code: 'dateRequired' },
+        )}
         render={({ field, fieldState }) => (
           <DateField
             label={t('childForm.birthday')}

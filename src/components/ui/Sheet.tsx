@@ -5,9 +5,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, use, useEffect, useRef } from 'react';
+import { type PropsWithChildren, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -17,6 +17,9 @@ import { IconButton } from './IconButton';
 import { OpenSheetCountContext } from './SheetHost';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
+
+/** Extra space below a sheet's text field: in an iOS modal, the sheet rises less than the keyboard. */
+export const SHEET_KEYBOARD_MARGIN = Platform.OS === 'ios' ? SPACING.xxl : 0;
 
 export interface SheetProps extends PropsWithChildren {
   title: string;
@@ -28,7 +31,18 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 /** `children` are mounted only while the sheet shows, and see only the contexts above `SheetHost`. */
-export function Sheet({ title, isOpen, onClose, isContentDraggable = true, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  const [wasOpen, setWasOpen] = useState(false);
+  const [openingCount, setOpeningCount] = useState(0);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) setOpeningCount(openingCount + 1);
+  }
+  // A modal that is still closing cannot be presented, so each opening gets a new one.
+  return openingCount > 0 ? <SheetModal key={openingCount} {...props} /> : null;
+}
+
+function SheetModal({ title, isOpen, onClose, isContentDraggable = true, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -47,7 +61,6 @@ export function Sheet({ title, isOpen, onClose, isContentDraggable = true, child
     isPresentedRef.current = true;
     setOpenSheetCount?.((count) => count + 1);
     return () => {
-      // A modal that is dismissed twice never shows again.
       if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
       setOpenSheetCount?.((count) => count - 1);
@@ -60,9 +73,14 @@ export function Sheet({ title, isOpen, onClose, isContentDraggable = true, child
     onClose();
   }
 
-  function focusTitle(snapIndex: number) {
-    if (snapIndex < 0 || !titleRef.current || Keyboard.isVisible()) return;
-    AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  function handleSnap(snapIndex: number) {
+    if (snapIndex < 0) return;
+    if (!isPresentedRef.current) {
+      // The library ignores a dismissal that comes before its first layout.
+      modalRef.current?.dismiss();
+    } else if (titleRef.current && !Keyboard.isVisible()) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
   }
 
   return (
@@ -77,7 +95,7 @@ export function Sheet({ title, isOpen, onClose, isContentDraggable = true, child
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      onChange={focusTitle}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView

@@ -7,6 +7,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { getPlatformRole } from './platformRole';
+
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.97;
 
@@ -19,16 +21,19 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 
 /** The base of every control: it has a role and a label, and shrinks while it is pressed. */
 export function Touchable({ label, role = 'button', style, ...props }: TouchableProps) {
+  const platformRole = getPlatformRole(role);
+  const isSelected = props['aria-selected'] ?? props['aria-checked'] === true;
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
     <AnimatedPressable
-      role={role}
+      role={platformRole}
       aria-label={label}
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: 90 }))}
       onPressOut={() => scale.set(withSpring(1))}
       style={[style, animatedStyle]}
       {...props}
+      {...(platformRole !== role && { 'aria-selected': isSelected, 'aria-checked': undefined })}
     />
   );
 }

@@ -8,6 +8,8 @@ import { calculateAge } from '@/domain/age';
 import type { Celebration } from '@/domain/celebration';
 import { type Child, isLongName } from '@/domain/child';
 import { useLocalization } from '@/i18n/LocalizationProvider';
+import { useAppSelector } from '@/store/hooks';
+import { selectToday } from '@/store/selectors';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACING } from '@/theme/metrics';
 
@@ -29,6 +31,7 @@ export function CelebrationContent({
   const elapsedMs = useTimeline();
   const { tooth, toothCount, remainingCount, milestone } = celebration;
 
+  const isLostToday = useAppSelector(selectToday) === tooth.lostDate;
   const title = t('celebration.title', { name: child.name });
   const subtitle =
     toothCount === 1
@@ -61,7 +64,7 @@ export function CelebrationContent({
               {formatter.formatAge(calculateAge(child.birthDate, tooth.lostDate))}
             </Text>
             <Text variant="compact" align="center">
-              {t('celebration.age')}
+              {t(isLostToday ? 'celebration.age' : 'celebration.ageThen')}
             </Text>
           </View>
           <View

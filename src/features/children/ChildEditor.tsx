@@ -25,7 +25,7 @@ import { DeleteChildButton } from './DeleteChildButton';
 export function ChildEditor({ child }: { child?: Child }) {
   const { t } = useTranslation();
   const { data: teeth } = useGetTeethQuery(child?.id ?? skipToken);
-  const form = useChildForm(child, teeth);
+  const form = useChildForm(child);
   const [addChild] = useAddChildMutation();
   const [editChild] = useEditChildMutation();
   const canAdd = canAddChild(useAppSelector(selectTier), useChildren().length);
@@ -60,7 +60,7 @@ export function ChildEditor({ child }: { child?: Child }) {
         </>
       }
     >
-      <ChildForm form={form} />
+      <ChildForm form={form} teeth={teeth} />
       {child && <DeleteChildButton child={child} onDeleted={() => (canLeaveRef.current = true)} />}
       <UnsavedChangesGuard hasChanges={form.formState.isDirty} canLeaveRef={canLeaveRef} />
     </ModalScreen>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { closeScreen } from '@/components/closeScreen';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, SHEET_KEYBOARD_MARGIN } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAsyncAction } from '@/components/useAsyncAction';
@@ -88,9 +88,13 @@ function DeleteChildForm({ child, onDeleted }: DeleteChildProps) {
         isDisabled={!isSameName(typedName, child.name)}
         isLoading={deleteAction.isRunning}
         onPress={deleteAction.run}
+        style={styles.confirmButton}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({ button: { marginTop: SPACING.md } });
+const styles = StyleSheet.create({
+  button: { marginTop: SPACING.md },
+  confirmButton: { marginBottom: SHEET_KEYBOARD_MARGIN },
+});

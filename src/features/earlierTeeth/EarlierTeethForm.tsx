@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +7,7 @@ import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { ModalScreen } from '@/components/ui/ModalScreen';
 import { Text } from '@/components/ui/Text';
+import { useBackButton } from '@/components/ui/useBackButton';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import type { Child } from '@/domain/child';
@@ -25,8 +26,12 @@ export function EarlierTeethForm({ child, teeth }: { child: Child; teeth: Tooth[
   const [step, setStep] = useState<'teeth' | 'dates'>('teeth');
   const [losses, setLosses] = useState<EarlierLoss[]>([]);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  // A stable handler keeps its Back listener behind those of the sheets that open later.
+  const showTeethStep = useCallback(() => setStep('teeth'), []);
   const canLeaveRef = useRef(false);
   const hasMissingDate = losses.some((loss) => !loss.lostDate);
+
+  useBackButton(useIsFocused() && step === 'dates', showTeethStep);
 
   const saveAction = useAsyncAction(async () => {
     setHasSubmitted(true);
@@ -83,11 +88,7 @@ export function EarlierTeethForm({ child, teeth }: { child: Child; teeth: Tooth[
           key={step}
           title={t('earlierTeeth.datesTitle')}
           leading={
-            <IconButton
-              icon="chevron-back"
-              label={t('common.back')}
-              onPress={() => setStep('teeth')}
-            />
+            <IconButton icon="chevron-back" label={t('common.back')} onPress={showTeethStep} />
           }
           footer={
             <>
@@ -101,6 +102,7 @@ export function EarlierTeethForm({ child, teeth }: { child: Child; teeth: Tooth[
               <Button
                 icon="sparkles"
                 label={t('tooth.saveAndCelebrate')}
+                isDisabled={losses.every((loss) => !loss.lostDate)}
                 isLoading={saveAction.isRunning}
                 onPress={saveAction.run}
               />

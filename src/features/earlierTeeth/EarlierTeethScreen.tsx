@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyNotice } from '@/components/plus/ReadOnlyNotice';
@@ -10,7 +11,8 @@ import { useGetTeethQuery } from '@/store/teethApi';
 import { EarlierTeethForm } from './EarlierTeethForm';
 
 export function EarlierTeethScreen() {
-  const child = useActiveChild();
+  // A notification can change the active child while this form is open.
+  const [child] = useState(useActiveChild());
   return child ? <ChildEarlierTeeth child={child} /> : null;
 }
 

@@ -8,8 +8,7 @@ import { HeaderCard } from '@/components/ui/HeaderCard';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
 import type { Child } from '@/domain/child';
-import { useActiveChild, useAppSelector } from '@/store/hooks';
-import { selectToday } from '@/store/selectors';
+import { useActiveChild } from '@/store/hooks';
 import { useGetLostToothRecordsQuery } from '@/store/teethApi';
 
 import { KEEPSAKE_SECTIONS, SectionContent } from './SectionContent';
@@ -24,10 +23,9 @@ function ChildKeepsakes({ child }: { child: Child }) {
   const params = useLocalSearchParams<{ section?: string }>();
   const section = KEEPSAKE_SECTIONS.find((value) => value === params.section) ?? 'cards';
   const recordsQuery = useGetLostToothRecordsQuery(child.id);
-  const today = useAppSelector(selectToday);
   const activeTabIndex = useNavigationState((state) => state.index);
-  // A new key closes the privacy cover: on another tab or day, but not under a modal.
-  const visitKey = `${child.id} ${activeTabIndex} ${today}`;
+  // A new key closes the privacy cover: on another tab, but not under a modal.
+  const visitKey = `${child.id} ${activeTabIndex}`;
 
   return (
     <TabScreen>

@@ -12,6 +12,7 @@ import { LetterComposer } from './letters/LetterComposer';
 import { PrivacyCover } from './PrivacyCover';
 import { ToothPicker } from './ToothPicker';
 import type { ToothSelection } from './toothSelection';
+import { usePrivacyCover } from './usePrivacyCover';
 
 export const KEEPSAKE_SECTIONS = ['letters', 'certificates', 'book', 'cards'] as const;
 
@@ -21,10 +22,13 @@ interface SectionContentProps extends Omit<ToothSelection, 'record'> {
 
 export function SectionContent({ section, child, records }: SectionContentProps) {
   const { t } = useTranslation();
-  const [isCoverOpen, setIsCoverOpen] = useState(false);
+  const { isCovered, revealContent } = usePrivacyCover(
+    section === 'letters' || section === 'certificates',
+  );
   const [toothId, setToothId] = useState<string | null>(null);
   const record = records.find(({ tooth }) => tooth.id === toothId) ?? records.at(-1);
 
+  if (isCovered) return <PrivacyCover onOpen={revealContent} />;
   if (!record) {
     return (
       <EmptyState
@@ -41,9 +45,6 @@ export function SectionContent({ section, child, records }: SectionContentProps)
     );
   }
   if (section === 'book') return <BookComposer child={child} records={records} />;
-  if (section !== 'cards' && !isCoverOpen) {
-    return <PrivacyCover onOpen={() => setIsCoverOpen(true)} />;
-  }
 
   const selection = { child, record, records };
   return (
@@ -51,7 +52,7 @@ export function SectionContent({ section, child, records }: SectionContentProps)
       <ToothPicker {...selection} onChange={setToothId} />
       {section === 'letters' && <LetterComposer key={record.tooth.id} {...selection} />}
       {section === 'certificates' && <CertificateComposer {...selection} />}
-      {section === 'cards' && <CardComposer {...selection} />}
+      {section === 'cards' && <CardComposer key={record.tooth.id} {...selection} />}
     </>
   );
 }

@@ -27,8 +27,8 @@ export function MoveToothForm({ source }: { source: Tooth }) {
   const [childId, setChildId] = useState(source.childId);
   const [selectedTooth, setSelectedTooth] = useState<Tooth | null>(null);
   const teethQuery = useGetTeethQuery(childId);
-  const target =
-    selectedTooth?.childId === childId && selectedTooth.id !== source.id ? selectedTooth : null;
+  const hasSelection = selectedTooth?.childId === childId && selectedTooth.id !== source.id;
+  const target = hasSelection && selectedTooth.state === 'in' ? selectedTooth : null;
 
   const moveAction = useAsyncAction(async () => {
     if (!target) return;
@@ -49,7 +49,11 @@ export function MoveToothForm({ source }: { source: Tooth }) {
       title={t('moveTooth.title')}
       footer={
         <>
-          <FieldError message={moveAction.errorMessage} />
+          <FieldError
+            message={
+              hasSelection && !target ? t('errors.targetToothOccupied') : moveAction.errorMessage
+            }
+          />
           <Button
             label={t('moveTooth.confirm')}
             isDisabled={!target}
@@ -66,8 +70,9 @@ export function MoveToothForm({ source }: { source: Tooth }) {
           <MouthDiagram
             teeth={teeth.map(toPreviewTooth)}
             selectedToothIds={target ? [target.id] : []}
-            isToothDisabled={(tooth) => tooth.state !== 'in'}
-            onToothPress={setSelectedTooth}
+            onToothPress={({ id }) =>
+              setSelectedTooth(teeth.find((tooth) => tooth.id === id) ?? null)
+            }
           >
             <Text
               variant="bodyBold"

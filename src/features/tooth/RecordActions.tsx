@@ -12,19 +12,25 @@ import { UndoSheet } from './UndoSheet';
 interface RecordActionsProps {
   record: ToothRecord;
   isReadOnly: boolean;
+  onShare: () => void;
+  onMove: () => void;
   onUndone: () => void;
 }
 
 /** The share, replay, move and undo actions of a saved record. */
-export function RecordActions({ record, isReadOnly, onUndone }: RecordActionsProps) {
+export function RecordActions({
+  record,
+  isReadOnly,
+  onShare,
+  onMove,
+  onUndone,
+}: RecordActionsProps) {
   const { t } = useTranslation();
   const [isUndoSheetOpen, setIsUndoSheetOpen] = useState(false);
   const { id: toothId, childId, state } = record.tooth;
   if (state === 'in') return null;
 
   const isLost = isLostState(state);
-  const openMoveScreen = () => router.replace({ pathname: '/move-tooth', params: { toothId } });
-  const openShareCard = () => router.navigate({ pathname: '/share-card', params: { toothId } });
   const replayCelebration = () =>
     router.navigate({
       pathname: '/celebration',
@@ -36,7 +42,7 @@ export function RecordActions({ record, isReadOnly, onUndone }: RecordActionsPro
       {(isLost || !isReadOnly) && (
         <ListSection>
           {isLost && (
-            <ListRow icon="share-outline" label={t('tooth.shareCard')} onPress={openShareCard} />
+            <ListRow icon="share-outline" label={t('tooth.shareCard')} onPress={onShare} />
           )}
           {isLost && (
             <ListRow
@@ -46,11 +52,7 @@ export function RecordActions({ record, isReadOnly, onUndone }: RecordActionsPro
             />
           )}
           {!isReadOnly && (
-            <ListRow
-              icon="swap-horizontal-outline"
-              label={t('tooth.move')}
-              onPress={openMoveScreen}
-            />
+            <ListRow icon="swap-horizontal-outline" label={t('tooth.move')} onPress={onMove} />
           )}
         </ListSection>
       )}
@@ -64,7 +66,7 @@ export function RecordActions({ record, isReadOnly, onUndone }: RecordActionsPro
         record={record}
         state={state}
         isOpen={isUndoSheetOpen}
-        onMove={isReadOnly ? undefined : openMoveScreen}
+        onMove={isReadOnly ? undefined : onMove}
         onUndone={onUndone}
         onClose={() => setIsUndoSheetOpen(false)}
       />

@@ -3,24 +3,16 @@ import { useWatch } from 'react-hook-form';
 
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
 
-import { areValuesEqual, type ToothFormValues } from './toothFormValues';
 import type { ToothFormState } from './useToothForm';
 
 interface ToothChangesGuardProps {
   form: ToothFormState;
-  savedValues: ToothFormValues;
+  hasChanges: () => boolean;
   canLeaveRef: RefObject<boolean>;
 }
 
-/**
- * Compares the form with `savedValues` rather than with its defaults, because deleting a photo or
- * writing a letter changes the saved record while the form is open.
- */
-export function ToothChangesGuard({ form, savedValues, canLeaveRef }: ToothChangesGuardProps) {
-  const hasChanges = (values: ToothFormValues) => !areValuesEqual(values, savedValues);
-  // Renders again only when the result of `hasChanges` changes, and not on each keystroke.
+export function ToothChangesGuard({ form, hasChanges, canLeaveRef }: ToothChangesGuardProps) {
+  // Renders again when an edit changes the result, rather than on every keystroke.
   useWatch({ control: form.control, compute: hasChanges });
-  return (
-    <UnsavedChangesGuard hasChanges={hasChanges(form.getValues())} canLeaveRef={canLeaveRef} />
-  );
+  return <UnsavedChangesGuard hasChanges={hasChanges()} canLeaveRef={canLeaveRef} />;
 }

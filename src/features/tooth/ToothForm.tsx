@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -17,8 +17,6 @@ import { useLocalization } from '@/i18n/LocalizationProvider';
 import type { InterruptedDraft } from '@/store/draftApi';
 import { useAppSelector, useCanEditChild } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
-import { useSaveToothMutation } from '@/store/teethApi';
-import { playHaptic } from '@/theme/haptics';
 
 import { DateFields } from './DateFields';
 import { GiftSection } from './gifts/GiftSection';
@@ -30,8 +28,10 @@ import { StatePicker } from './StatePicker';
 import { StoryField } from './StoryField';
 import { SuccessorCard } from './SuccessorCard';
 import { ToothChangesGuard } from './ToothChangesGuard';
-import { toFormValues, toGifts, toothFormSchema, type ToothFormValues } from './toothFormValues';
+import { areValuesEqual, toFormValues, toothFormSchema } from './toothFormValues';
 import { ToothSummary } from './ToothSummary';
+import { useSaveAction } from './useSaveAction';
+import { useToothDraft } from './useToothDraft';
 import { useToothForm } from './useToothForm';
 
 interface ToothFormProps {
@@ -54,27 +54,39 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
     limits,
   );
   const state = useWatch({ control: form.control, name: 'state' });
-  const photoPicker = usePhotoPicker(form, tooth.id, draft);
-  const [saveTooth] = useSaveToothMutation();
+  const isNewLoss = isLostState(state) && !isLostState(tooth.state);
+  // The saved record changes while the form is open when a photo is deleted or a letter written.
+  const hasChanges = () => !areValuesEqual(form.getValues(), savedValues, formatter.locale);
+  const persistDraft = useToothDraft(form, tooth.id, hasChanges);
+  const pendingImageUris = draft?.pendingImageUris ?? [];
+  const photoPicker = usePhotoPicker({ form, toothId: tooth.id, pendingImageUris, persistDraft });
+  const saveAction = useSaveAction(form, tooth.id);
   const canLeaveRef = useRef(false);
 
-  async function saveValues(values: ToothFormValues) {
-    const gifts = toGifts(values, formatter.locale);
-    const { isNewLoss } = await saveTooth({
-      toothId: tooth.id,
-      fields: values,
-      photos: values.photos,
-      gifts,
-    }).unwrap();
-    playHaptic('success');
+  function closeForm() {
     canLeaveRef.current = true;
-    if (isNewLoss) {
-      router.replace({
-        pathname: '/celebration',
-        params: { childId: child.id, toothIds: tooth.id },
-      });
-    } else closeScreen();
+    closeScreen();
   }
+
+  function replaceForm(href: Href) {
+    canLeaveRef.current = true;
+    router.replace(href);
+  }
+
+  /** A new loss always leads to its celebration. */
+  function saveChanges(onSaved: () => void) {
+    const celebration = {
+      pathname: '/celebration',
+      params: { childId: child.id, toothIds: tooth.id },
+    };
+    if (isReadOnly || !hasChanges()) onSaved();
+    else if (isNewLoss) void saveAction.run(() => replaceForm(celebration));
+    else void saveAction.run(onSaved);
+  }
+
+  const params = { toothId: tooth.id };
+  const shareCard = () => saveChanges(() => router.navigate({ pathname: '/share-card', params }));
+  const moveRecord = () => saveChanges(() => replaceForm({ pathname: '/move-tooth', params }));
 
   function handleUndo() {
     if (tooth.state === 'adultErupted') {
@@ -82,8 +94,7 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
       form.setValue('state', 'lost');
       form.setValue('adultEruptedDate', null);
     } else {
-      canLeaveRef.current = true;
-      closeScreen();
+      closeForm();
     }
   }
 
@@ -95,14 +106,16 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
         !isReadOnly && (
           <SaveButton
             form={form}
-            isNewLoss={isLostState(state) && !isLostState(tooth.state)}
+            isNewLoss={isNewLoss}
+            isLoading={saveAction.isRunning}
             isDisabled={photoPicker.isBusy}
-            onSave={saveValues}
+            errorMessage={saveAction.errorMessage}
+            onPress={() => saveChanges(closeForm)}
           />
         )
       }
     >
-      <ToothSummary position={tooth.position} />
+      <ToothSummary childName={child.name} position={tooth.position} />
       <ReadOnlyNotice child={child} />
       <ReminderPermissionNotice tooth={tooth} />
       <StatePicker form={form} tooth={tooth} isReadOnly={isReadOnly} />
@@ -124,9 +137,11 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
         key={tooth.state}
         record={record}
         isReadOnly={isReadOnly}
+        onShare={shareCard}
+        onMove={moveRecord}
         onUndone={handleUndo}
       />
-      <ToothChangesGuard form={form} savedValues={savedValues} canLeaveRef={canLeaveRef} />
+      <ToothChangesGuard form={form} hasChanges={hasChanges} canLeaveRef={canLeaveRef} />
     </ModalScreen>
   );
 }

@@ -6,15 +6,23 @@ import { Text } from '@/components/ui/Text';
 import { getToothNumber } from '@/domain/numbering';
 import type { ToothPosition } from '@/domain/toothPositions';
 import { TYPICAL_AGES } from '@/domain/typicalAges';
-import { useAppSelector } from '@/store/hooks';
+import { useAppSelector, useChildren } from '@/store/hooks';
 import { selectNumbering } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 
-export function ToothSummary({ position }: { position: ToothPosition }) {
+export function ToothSummary({
+  childName,
+  position,
+}: {
+  childName: string;
+  position: ToothPosition;
+}) {
+  const hasSiblings = useChildren().length > 1;
   const { t } = useTranslation();
   const numbering = useAppSelector(selectNumbering);
   return (
     <View accessible style={styles.row}>
+      {hasSiblings && <Badge label={childName} />}
       <Badge label={getToothNumber(position, numbering)} />
       <Text variant="caption" color="textSecondary">
         {t('tooth.typicalLoss', { ...TYPICAL_AGES[position].loss })}
@@ -24,5 +32,5 @@ export function ToothSummary({ position }: { position: ToothPosition }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
 });

@@ -93,11 +93,19 @@ export function listViolations(
   return violations;
 }
 
-/** Ignores dates that the chosen state does not have, so that tapping a state and back is no change. */
-export function areValuesEqual(first: ToothFormValues, second: ToothFormValues): boolean {
+/** Compares what a save would store, so "2" equals "2.00" and a state tapped and tapped back is no change. */
+export function areValuesEqual(
+  first: ToothFormValues,
+  second: ToothFormValues,
+  locale: string,
+): boolean {
   const serializeValues = (values: ToothFormValues) =>
-    JSON.stringify(
-      toothFormSchema.parse({ ...values, ...normalizeToothFields(values), story: values.story }),
-    );
+    JSON.stringify([
+      normalizeToothFields(values),
+      trimToNull(values.story),
+      values.photos.map((photo) => photo.id),
+      values.hasMoney,
+      toGifts(values, locale),
+    ]);
   return serializeValues(first) === serializeValues(second);
 }

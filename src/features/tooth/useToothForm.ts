@@ -1,11 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { type FieldErrors, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useErrorMessage } from '@/components/useErrorMessage';
 import type { ToothDateLimits } from '@/domain/toothValidation';
 import { useFormatter } from '@/i18n/LocalizationProvider';
 
-import { listViolations, toothFormSchema, type ToothFormValues } from './toothFormValues';
+import { listViolations, type ToothFormValues } from './toothFormValues';
 
 export type ToothFormState = UseFormReturn<ToothFormValues>;
 
@@ -16,15 +15,16 @@ export function useToothForm(
   const { locale } = useFormatter();
   const getErrorMessage = useErrorMessage();
 
-  const schema = toothFormSchema.superRefine((values, context) => {
-    for (const violation of listViolations(values, limits, locale)) {
-      context.addIssue({
-        code: 'custom',
-        path: [violation.field],
-        message: getErrorMessage(violation),
-      });
-    }
+  return useForm<ToothFormValues>({
+    defaultValues,
+    resolver(values) {
+      const violations = listViolations(values, limits, locale);
+      if (violations.length === 0) return { values, errors: {} };
+      const errors: FieldErrors<ToothFormValues> = {};
+      for (const violation of violations) {
+        errors[violation.field] = { type: violation.code, message: getErrorMessage(violation) };
+      }
+      return { values: {}, errors };
+    },
   });
-
-  return useForm({ resolver: standardSchemaResolver(schema), defaultValues });
 }

@@ -33,7 +33,9 @@ function WidgetGuideRow({ location, icon }: { location: WidgetLocation; icon: Ic
   const isPlus = useAppSelector(selectIsPlus);
   const openPaywall = usePaywall();
   const [isOpen, setIsOpen] = useState(false);
-  const title = t(`widgetGuide.${location}`);
+  const title = t(
+    Platform.OS === 'android' ? 'widgetGuide.androidHomeScreen' : `widgetGuide.${location}`,
+  );
 
   function handleUnlock() {
     setIsOpen(false);

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { OptionList } from '@/components/ui/OptionList';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, SHEET_KEYBOARD_MARGIN } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { CURRENCIES } from '@/domain/currency';
@@ -65,8 +66,10 @@ function CurrencyList({ value, onChange }: CurrencyListProps) {
         value={searchText}
         onChangeText={setSearchText}
       />
-      <OptionList options={options} value={value} onChange={onChange} />
-      {options.length === 0 && <Text color="textSecondary">{t('gifts.noCurrency')}</Text>}
+      <View style={{ marginBottom: SHEET_KEYBOARD_MARGIN }}>
+        <OptionList options={options} value={value} onChange={onChange} />
+        {options.length === 0 && <Text color="textSecondary">{t('gifts.noCurrency')}</Text>}
+      </View>
     </>
   );
 }

@@ -5,6 +5,8 @@ import { ActionCard } from '@/components/ui/ActionCard';
 import { Entrance } from '@/components/ui/Entrance';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
+import { useAppStateChange } from '@/components/useAppStateChange';
+import { isLostState } from '@/domain/tooth';
 import type { ToothRecord } from '@/domain/toothRecord';
 import { describeGifts } from '@/i18n/describeGifts';
 import { useLocalization } from '@/i18n/LocalizationProvider';
@@ -35,9 +37,12 @@ export function GiftSection({ form, record, isReadOnly }: GiftSectionProps) {
   const [isOpen, setIsOpen] = useState(false);
   if (!isOpen && (errors.amountText || errors.presentText)) setIsOpen(true);
 
+  useAppStateChange('background', () => setIsOpen(false));
+
   function getSubtitle() {
     if (isOpen) return t('gifts.tapToHide');
-    const needsReminder = !isReadOnly && reminderChoice.isOffered && !reminderChoice.instant;
+    const isNewLoss = !isLostState(record.tooth.state);
+    const needsReminder = isNewLoss && reminderChoice.isOffered && !reminderChoice.instant;
     return t(needsReminder ? 'toothReminder.notSet' : 'common.tapToOpen');
   }
 

@@ -1,83 +1,72 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { usePaywall } from '@/components/plus/usePaywall';
 import { useAsyncAction } from '@/components/useAsyncAction';
 import { canAddPhoto } from '@/domain/tierLimits';
 import type { ImageSource } from '@/services/imagePicker';
 import { useServices } from '@/services/services';
-import { draftApi, type InterruptedDraft } from '@/store/draftApi';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useCreateDraftPhotoMutation } from '@/store/draftApi';
+import { useAppSelector } from '@/store/hooks';
 import { selectTier } from '@/store/selectors';
 
 import type { ToothFormState } from '../useToothForm';
 
 export type PhotoPicker = ReturnType<typeof usePhotoPicker>;
 
-const { saveDraft, createDraftPhoto, discardDraft } = draftApi.endpoints;
+interface PhotoPickerOptions {
+  form: ToothFormState;
+  toothId: string;
+  /** Images that were picked while the app was destroyed. They are added on mount. */
+  pendingImageUris: string[];
+  persistDraft: () => Promise<void>;
+}
 
-/**
- * Adds picked images to the form. Android may destroy the app while a picker is open, so the form
- * is saved as a draft first. The draft and its unsaved photos are deleted when the form closes.
- */
-export function usePhotoPicker(
-  form: ToothFormState,
-  toothId: string,
-  draft: InterruptedDraft | null,
-) {
+/** Adds images from the camera or the library to the form. */
+export function usePhotoPicker({
+  form,
+  toothId,
+  pendingImageUris,
+  persistDraft,
+}: PhotoPickerOptions) {
   const { imagePicker } = useServices();
-  const dispatch = useAppDispatch();
   const tier = useAppSelector(selectTier);
   const openPaywall = usePaywall();
+  const [createDraftPhoto] = useCreateDraftPhotoMutation();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const phaseRef = useRef<'editing' | 'picking' | 'closed'>('editing');
 
-  const persistForm = () =>
-    dispatch(saveDraft.initiate({ toothId, formValues: form.getValues() })).unwrap();
-
-  const {
-    run: addImages,
-    isRunning,
-    errorMessage,
-  } = useAsyncAction(async (getImageUris: () => Promise<string[]>) => {
+  const addAction = useAsyncAction(async (getImageUris: () => Promise<string[]>) => {
     for (const sourceUri of await getImageUris()) {
-      const photo = await dispatch(createDraftPhoto.initiate({ toothId, sourceUri })).unwrap();
-      if (phaseRef.current === 'closed') return dispatch(discardDraft.initiate(toothId));
+      const photo = await createDraftPhoto({ toothId, sourceUri }).unwrap();
       form.setValue('photos', [...form.getValues('photos'), photo]);
-      await persistForm();
+      await persistDraft();
     }
   });
 
   async function pickImages(source: ImageSource, allowsMultiple: boolean): Promise<string[]> {
-    await persistForm();
-    phaseRef.current = 'picking';
-    try {
-      const result = await imagePicker.pickImages(source, { allowsMultiple });
-      setIsCameraDenied(result.status === 'denied');
-      return result.status === 'picked' ? result.uris : [];
-    } finally {
-      phaseRef.current = 'editing';
-    }
+    // Android may destroy the app as soon as the picker opens.
+    await persistDraft();
+    const result = await imagePicker.pickImages(source, { allowsMultiple });
+    setIsCameraDenied(result.status === 'denied');
+    return result.status === 'picked' ? result.uris : [];
   }
 
   function addPhoto(source: ImageSource) {
-    if (canAddPhoto(tier, form.getValues('photos').length)) {
-      void addImages(() => pickImages(source, tier.isPlus));
-    } else openPaywall('addPhoto', () => addImages(() => pickImages(source, true)));
+    const openPicker = (allowsMultiple: boolean) =>
+      addAction.run(() => pickImages(source, allowsMultiple));
+    if (canAddPhoto(tier, form.getValues('photos').length)) void openPicker(tier.isPlus);
+    else openPaywall('addPhoto', () => openPicker(true));
   }
 
   const addPendingImages = useEffectEvent(() => {
-    if (draft) void addImages(async () => draft.pendingImageUris);
+    if (pendingImageUris.length > 0) void addAction.run(async () => pendingImageUris);
   });
 
-  useEffect(() => {
-    phaseRef.current = 'editing';
-    addPendingImages();
-    return () => {
-      // An unmount while picking means that Android destroyed the activity, so the draft is kept.
-      if (phaseRef.current !== 'picking') void dispatch(discardDraft.initiate(toothId));
-      phaseRef.current = 'closed';
-    };
-  }, [dispatch, toothId]);
+  useEffect(() => addPendingImages(), []);
 
-  return { addPhoto, isBusy: isRunning, isCameraDenied, errorMessage };
+  return {
+    addPhoto,
+    isCameraDenied,
+    isBusy: addAction.isRunning,
+    errorMessage: addAction.errorMessage,
+  };
 }
