@@ -1,8 +1,9 @@
 import { AccessibilityInfo, Appearance, BackHandler, TextInput } from 'react-native';
 
-// A text field draws its own focus border, and the browser's Switch ignores `thumbColor` when on.
+// As on a phone: no focus outline, a multiline field grows, and a switch keeps its `thumbColor`.
 const STYLE_CORRECTIONS = `
   input, textarea { outline: none }
+  textarea { field-sizing: content }
   div:has(+ input[role='switch']) { background-color: white !important }`;
 
 /** Defines the React Native functions that the app calls and react-native-web lacks. */

@@ -33,6 +33,8 @@ function ConfettiPiece({ index, elapsedMs }: { index: number; elapsedMs: SharedV
   const animatedStyle = useAnimatedStyle(() => {
     const progress = interpolate(elapsedMs.get(), [startMs, endMs], [0, 1], 'clamp');
     return {
+      // A piece fades before it passes behind the text.
+      opacity: interpolate(progress, [0.35, 0.5, 1], [1, 0.25, 0], 'clamp'),
       transform: [
         { translateX: Math.sin(progress * 9 + index) * 16 },
         { translateY: progress * (height + 60) },

@@ -75,7 +75,7 @@ function CompletionEmblem() {
 
 const useStyles = createStyleHook((colors) => ({
   card: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 12 },
-  completeCard: { borderColor: colors.gold, backgroundColor: colors.goldSoft },
+  completeCard: { borderColor: colors.gold, boxShadow: `inset 0 0 56px 12px ${colors.goldSoft}` },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
