@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, use, useEffect, useRef, useState } from 'react';
+import { memo, type PropsWithChildren, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -109,11 +109,19 @@ function SheetModal({ title, isOpen, onClose, isContentDraggable = true, childre
           </View>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        {children}
+        <SheetContent isOpen={isOpen}>{children}</SheetContent>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
+
+/** A closing sheet keeps its content, so the choice that closed it does not render its list again. */
+const SheetContent = memo(
+  function SheetContent({ children }: PropsWithChildren<{ isOpen: boolean }>) {
+    return children;
+  },
+  (_previousProps, nextProps) => !nextProps.isOpen,
+);
 
 // The library's own backdrop, background and handle have English accessibility labels.
 function SheetBackdrop(props: BottomSheetBackdropProps) {
