@@ -95,6 +95,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     './plugins/withIosWidgetResources.ts',
     './plugins/withAndroidWidget.ts',
+    './plugins/withAndroidAccentColor.ts',
     './plugins/withAndroidBackupRules.ts',
     './plugins/withAndroidCamera.ts',
     './plugins/withNotificationIcon.ts',
