@@ -8,7 +8,8 @@ import { createFakeNotifier, type FakeNotifier } from '../../test/notifier.fake'
  */
 export function createBrowserNotifier(): FakeNotifier {
   const notifier = createFakeNotifier(systemClock);
-  if (new URLSearchParams(location.search).has('notifications', 'denied'))
+  if (new URLSearchParams(location.search).has('notifications', 'denied')) {
     notifier.setPromptResult('denied');
+  }
   return notifier;
 }
