@@ -17,8 +17,8 @@ export function Badge({ label, style }: { label: string; style?: StyleProp<ViewS
 
 const useStyles = createStyleHook((colors) => ({
   badge: {
-    flexShrink: 1,
     minWidth: 32,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.sm,
     paddingVertical: 5,
     borderRadius: RADIUS.card,

@@ -45,7 +45,10 @@ export function DateFields({ form, limits: { birthDate, today }, isReadOnly }: D
     isDisabled: isReadOnly,
     errorMessage: errors[name]?.message,
     trailing: value ? (
-      <Badge label={formatter.formatAge(calculateAge(birthDate, value))} />
+      <Badge
+        label={formatter.formatAge(calculateAge(birthDate, value))}
+        style={{ flexShrink: 1 }}
+      />
     ) : undefined,
     onChange: (date: CalendarDate) => changeDate(name, date),
   });
