@@ -5,9 +5,10 @@ import { selectSettings } from '@/store/selectors';
 
 export type ReminderFields = Parameters<typeof getReminderInstant>[0];
 
-/** Returns when the tooth's reminder is due, or null if it has none or that time has passed. */
-export function useUpcomingReminder(tooth: ReminderFields): Date | null {
-  const { clock } = useServices();
-  const instant = getReminderInstant(tooth, useAppSelector(selectSettings));
-  return instant && instant > clock.getNow() ? instant : null;
+/** Returns when a reminder for one of `teeth` is due, or null if none is still to come. */
+export function useUpcomingReminder(teeth: readonly ReminderFields[]): Date | null {
+  const now = useServices().clock.getNow();
+  const settings = useAppSelector(selectSettings);
+  const instants = teeth.map((tooth) => getReminderInstant(tooth, settings));
+  return instants.find((instant) => instant !== null && instant > now) ?? null;
 }

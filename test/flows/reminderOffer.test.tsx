@@ -76,6 +76,16 @@ describe('when notifications are denied', () => {
     expect(system.openSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('shows the notice on the Chart for a reminder tomorrow night', async () => {
+    const { notifier } = await openGiftSectionAt('2024-06-15T21:30');
+    notifier.setPromptResult('denied');
+
+    await selectOption('Tomorrow night');
+    await saveLoss();
+
+    expect(screen.getByRole('alert', { name: /notifications are off/ })).toBeOnTheScreen();
+  });
+
   it('shows the notice on the tooth too', async () => {
     await recordLossWithoutPermission();
 

@@ -41,7 +41,7 @@ function ChartContent({ child, teeth }: { child: Child; teeth: Tooth[] }) {
 
   return (
     <>
-      {hint.type === 'toothNight' && <ReminderPermissionNotice tooth={hint.tooth} />}
+      <ReminderPermissionNotice teeth={teeth} />
       <ChartCard child={child} teeth={teeth} />
       <HintCard hint={hint} />
       {showsEarlierTeethButton && <EarlierTeethButton />}

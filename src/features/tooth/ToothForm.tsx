@@ -117,7 +117,7 @@ export function ToothForm({ record, child, draft }: ToothFormProps) {
     >
       <ToothSummary childName={child.name} position={tooth.position} />
       <ReadOnlyNotice child={child} />
-      <ReminderPermissionNotice tooth={tooth} />
+      <ReminderPermissionNotice teeth={[tooth]} />
       <StatePicker form={form} tooth={tooth} isReadOnly={isReadOnly} />
       <DateFields form={form} limits={limits} isReadOnly={isReadOnly} />
       {state === 'in' || state === 'loose' ? (

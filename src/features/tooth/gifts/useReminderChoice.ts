@@ -23,7 +23,7 @@ export function useReminderChoice(form: ToothFormState) {
     control: form.control,
     name: ['lostDate', 'isLostDateApproximate', 'reminderOverrideAt'],
   });
-  const instant = useUpcomingReminder({ lostDate, isLostDateApproximate, reminderOverrideAt });
+  const instant = useUpcomingReminder([{ lostDate, isLostDateApproximate, reminderOverrideAt }]);
   const usualInstant = getReminderInstant(
     { lostDate, isLostDateApproximate, reminderOverrideAt: null },
     settings,
