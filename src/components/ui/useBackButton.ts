@@ -1,14 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
 /** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. */
 export function useBackButton(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }

@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -26,8 +26,7 @@ export function EarlierTeethForm({ child, teeth }: { child: Child; teeth: Tooth[
   const [step, setStep] = useState<'teeth' | 'dates'>('teeth');
   const [losses, setLosses] = useState<EarlierLoss[]>([]);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  // A stable handler keeps its Back listener behind those of the sheets that open later.
-  const showTeethStep = useCallback(() => setStep('teeth'), []);
+  const showTeethStep = () => setStep('teeth');
   const canLeaveRef = useRef(false);
   const hasMissingDate = losses.some((loss) => !loss.lostDate);
 
