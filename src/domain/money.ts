@@ -24,7 +24,7 @@ export function parseAmount(text: string, currency: string, locale: string): Amo
     '$1',
   );
   if (compactText === '') return { isValid: false, errorCode: 'amountRequired' };
-  // The period of an abbreviation such as "kr." is no decimal separator.
+
   const match = AMOUNT_PATTERN.exec(compactText);
   if (!match) return { isValid: false, errorCode: 'amountInvalid' };
   if (MINUS_SIGN_PATTERN.test(compactText)) return { isValid: false, errorCode: 'amountNegative' };
