@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { AVATAR_COLOURS } from '@/domain/child';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { RADIUS } from '@/theme/metrics';
 import { ThemeContext, THEMES } from '@/theme/ThemeProvider';
 
@@ -21,11 +20,6 @@ export function ColourField({
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function selectColour(colour: string) {
-    playHaptic('selection');
-    onChange(colour);
-  }
-
   return (
     <Field label={t('childForm.colour')}>
       <View role="radiogroup" aria-label={t('childForm.colour')} style={styles.row}>
@@ -39,7 +33,7 @@ export function ColourField({
                 role="radio"
                 label={t(`childForm.colours.${name}`)}
                 aria-checked={isSelected}
-                onPress={() => selectColour(colour)}
+                onPress={() => onChange(colour)}
                 style={[styles.ring, isSelected && styles.selectedRing]}
               >
                 <View style={[styles.swatch, { backgroundColor: colour }]}>

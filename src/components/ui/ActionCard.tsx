@@ -29,7 +29,7 @@ export function ActionCard({ icon, title, subtitle, onPress, isExpanded }: Actio
       label={title}
       accessibilityHint={subtitle}
       aria-expanded={isExpanded}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[useCardStyle(), styles.row]}
     >
       <View style={styles.iconCircle}>

@@ -43,7 +43,7 @@ export function Button({
       label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
     >
       {variant === 'primary' && (

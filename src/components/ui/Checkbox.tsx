@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { playHaptic } from '@/theme/haptics';
 import { CONTROL_HEIGHT } from '@/theme/metrics';
 
 import { Icon } from './Icon';
@@ -14,17 +13,12 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
-  function toggleValue() {
-    playHaptic('selection');
-    onChange(!isChecked);
-  }
-
   return (
     <Touchable
       role="checkbox"
       label={label}
       aria-checked={isChecked}
-      onPress={toggleValue}
+      onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
       <Icon name={isChecked ? 'checkbox' : 'square-outline'} />

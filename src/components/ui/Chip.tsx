@@ -1,7 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { CONTROL_HEIGHT, DISABLED_OPACITY, RADIUS, SPACING } from '@/theme/metrics';
 
 import { Icon, type IconName } from './Icon';
@@ -33,18 +32,13 @@ export function Chip({
   const styles = useStyles();
   const contentColor = isSelected ? 'onAccent' : 'accent';
 
-  function handlePress() {
-    playHaptic('selection');
-    onPress();
-  }
-
   return (
     <Touchable
       label={accessibilityLabel}
       role={role}
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, isDisabled && styles.disabled, style]}
     >
       {icon && <Icon name={icon} size={18} color={contentColor} />}

@@ -17,7 +17,7 @@ export function IconButton({ icon, label, onPress, isDisabled = false }: IconBut
     <Touchable
       label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon name={icon} />

@@ -2,7 +2,6 @@ import { Children, Fragment, type PropsWithChildren } from 'react';
 import { Switch, View } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { CONTROL_HEIGHT, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -65,7 +64,7 @@ export function ListRow({ label, icon, value, onPress }: ListRowProps) {
     );
   }
   return (
-    <Touchable label={label} aria-valuetext={value} onPress={() => onPress()} style={styles.row}>
+    <Touchable label={label} aria-valuetext={value} onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>
@@ -83,18 +82,13 @@ export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
 
-  function toggleValue() {
-    playHaptic('selection');
-    onChange(!value);
-  }
-
   // The whole row is the control, because the switch alone is under 44 points high.
   return (
     <Touchable
       role="switch"
       label={label}
       aria-checked={value}
-      onPress={toggleValue}
+      onPress={() => onChange(!value)}
       style={styles.row}
     >
       {icon && <Icon name={icon} />}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
 import { Icon } from './Icon';
@@ -29,11 +28,6 @@ export function OptionList<Value extends string>({
 }: OptionListProps<Value>) {
   const styles = useStyles();
 
-  function selectValue(nextValue: Value) {
-    playHaptic('selection');
-    onChange(nextValue);
-  }
-
   return (
     <View role="radiogroup">
       {options.map((option) => {
@@ -45,7 +39,7 @@ export function OptionList<Value extends string>({
             label={option.label}
             accessibilityHint={option.description}
             aria-checked={isSelected}
-            onPress={() => selectValue(option.value)}
+            onPress={() => onChange(option.value)}
             style={[styles.option, isSelected && styles.selected]}
           >
             {option.leading}

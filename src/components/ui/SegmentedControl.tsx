@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/theme/metrics';
 
 import { Text } from './Text';
@@ -25,11 +24,6 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
 
-  function selectValue(nextValue: Value) {
-    playHaptic('selection');
-    onChange(nextValue);
-  }
-
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -41,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-selected={role === 'tab' ? isSelected : undefined}
             aria-checked={role === 'radio' ? isSelected : undefined}
-            onPress={() => selectValue(option.value)}
+            onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
             <Text

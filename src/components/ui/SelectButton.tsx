@@ -38,7 +38,7 @@ export function SelectButton({
       label={label}
       aria-valuetext={value}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[inputStyles.input, isInvalid && inputStyles.invalid, styles.row]}
     >
       {leading}

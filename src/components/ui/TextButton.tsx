@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 /** A button without padding or background, which aligns with the text around it. */
 export function TextButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       <Text variant="compactBold" color="accent">
         {label}
       </Text>

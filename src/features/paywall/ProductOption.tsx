@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Product } from '@/services/billing';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { DISABLED_OPACITY, SPACING } from '@/theme/metrics';
 
 import { describeProduct } from './describeProduct';
@@ -26,18 +25,13 @@ export function ProductOption({ product, isSelected, isDisabled, onSelect }: Pro
   const styles = useStyles();
   const { name, price, description } = describeProduct(product, t);
 
-  function handlePress() {
-    playHaptic('selection');
-    onSelect();
-  }
-
   return (
     <Touchable
       role="radio"
       label={t('paywall.productLabel', { name, price, description })}
       aria-checked={isSelected}
       disabled={isDisabled}
-      onPress={handlePress}
+      onPress={onSelect}
       style={[
         useCardStyle(),
         styles.option,

@@ -9,7 +9,6 @@ import { useTabBarLayout } from '@/components/ui/TabScreen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeProvider';
 
@@ -27,11 +26,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { height, bottom } = useTabBarLayout();
   const activeRouteName = state.routes[state.index]?.name;
 
-  function openTab(routeName: string) {
-    playHaptic('selection');
-    navigation.navigate(routeName);
-  }
-
   return (
     <LinearGradient
       colors={[`${colors.background}00`, colors.background]}
@@ -44,7 +38,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
             key={tab.routeName}
             tab={tab}
             isActive={tab.routeName === activeRouteName}
-            onPress={() => openTab(tab.routeName)}
+            onPress={() => navigation.navigate(tab.routeName)}
           />
         ))}
       </Card>

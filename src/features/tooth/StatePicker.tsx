@@ -10,7 +10,6 @@ import { canSaveState } from '@/domain/toothState';
 import { useAppSelector } from '@/store/hooks';
 import { selectToday } from '@/store/selectors';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { playHaptic } from '@/theme/haptics';
 import { DISABLED_OPACITY, RADIUS, SPACING } from '@/theme/metrics';
 
 import type { ToothFormState } from './useToothForm';
@@ -35,8 +34,6 @@ export function StatePicker({ form, tooth, isReadOnly }: StatePickerProps) {
   const selectedState = useWatch({ control: form.control, name: 'state' });
 
   function selectState(state: ToothState) {
-    if (state === selectedState) return;
-    playHaptic('selection');
     // Tapping Wiggly on the way to Lost does not record that the tooth began to wiggle today.
     if (form.getValues('looseDate') === today) form.setValue('looseDate', tooth.looseDate);
     if (state !== 'in' && state !== tooth.state) {
@@ -58,7 +55,7 @@ export function StatePicker({ form, tooth, isReadOnly }: StatePickerProps) {
             label={t(`teeth.states.${state}`)}
             aria-checked={isSelected}
             disabled={isDisabled}
-            onPress={() => selectState(state)}
+            onPress={isSelected ? undefined : () => selectState(state)}
             style={[styles.option, isSelected ? styles.selected : isDisabled && styles.disabled]}
           >
             <ToothStateIcon state={state} size={38} />

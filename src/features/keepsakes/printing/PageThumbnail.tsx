@@ -40,7 +40,7 @@ export function PageThumbnail({ keepsake, size, badgeLabel, onPress }: PageThumb
     );
   }
   return (
-    <Touchable label={label} accessibilityHint={badgeLabel} onPress={() => onPress()}>
+    <Touchable label={label} accessibilityHint={badgeLabel} onPress={onPress}>
       <View aria-hidden style={[styles.paper, size]}>
         {html ? (
           <HtmlPreview html={html} accessibilityLabel={label} isInteractive={false} />
